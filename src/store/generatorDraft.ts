@@ -1,0 +1,33 @@
+import { type GenerateRequest, generateRequestSchema } from "../../contract/schemas";
+import { createGenerationJob } from "../lib/jobs/generationJob";
+import { isActiveState } from "../lib/jobs/jobStates";
+import type { KeyValueStore } from "../services/storage";
+import type { AppRuntime } from "./appRuntime";
+import { createPersistedStore } from "./persistedStore";
+
+interface GeneratorDraft extends GenerateRequest {
+  /** The most recent job and what it asked for, which the other fields may no longer match. */
+  lastJob: ({ id: string } & Omit<GenerateRequest, "prompt">) | null;
+}
+
+export function createGeneratorDraftStore(keyValueStore: KeyValueStore) {
+  return createPersistedStore<GeneratorDraft>(keyValueStore, "generatorDraft", {
+    prompt: "",
+    aspectRatio: "1:1",
+    count: 1,
+    lastJob: null,
+  });
+}
+
+/** Starts a job from the draft. Does nothing when the draft is invalid or its job is active. */
+export async function startGeneration({ services, stores, jobRunner }: AppRuntime): Promise<void> {
+  const draft = stores.generatorDraft.getState();
+  const request = generateRequestSchema.safeParse(draft).data;
+  const lastStatus = draft.lastJob && stores.jobs.getState()[draft.lastJob.id];
+  if (!request || isActiveState(lastStatus?.state)) return;
+
+  const job = createGenerationJob(services, request);
+  const { aspectRatio, count } = request;
+  stores.generatorDraft.setState({ lastJob: { id: job.id, aspectRatio, count } });
+  await jobRunner.runBatch([job]);
+}
