@@ -1,0 +1,4 @@
+export {
+  RootLayout as default,
+  ROUTER_SETTINGS as unstable_settings,
+} from "../src/screens/root/RootLayout";

@@ -1,0 +1,70 @@
+import { Linking } from "react-native";
+
+import { showErrorToast, showSuccessToast } from "../components/feedback/toasts";
+import { getErrorMessage } from "../lib/errors";
+import { formatCount } from "../lib/format";
+import type { LibraryDocument } from "../lib/library/documentRepository";
+import { exportDocument, exportImage } from "../lib/library/exportFiles";
+import type { GeneratedImage } from "../lib/library/imageRepository";
+import { useApp } from "./useApp";
+
+/** Actions that hand Library files to the OS. Each reports its own result and never rejects. */
+export function useExportActions() {
+  const { services, stores } = useApp();
+  const { fileSystem, fileExporter } = services;
+
+  /** Hides the ad while `showDialog` runs, and ignores a second tap. */
+  async function runExport(showDialog: () => Promise<void>): Promise<void> {
+    if (stores.session.getState().isExportDialogOpen) return;
+    stores.session.setState({ isExportDialogOpen: true });
+    try {
+      await showDialog();
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    } finally {
+      stores.session.setState({ isExportDialogOpen: false });
+    }
+  }
+
+  return {
+    shareImages: (images: GeneratedImage[]) =>
+      runExport(async () => {
+        const files = await Promise.all(images.map((image) => exportImage(fileSystem, image)));
+        await fileExporter.shareFiles(files);
+      }),
+
+    saveImages: (images: GeneratedImage[]) =>
+      runExport(async () => {
+        for (const image of images) {
+          const outcome = await fileExporter.saveToPhotos(await exportImage(fileSystem, image));
+          if (outcome === "denied") {
+            const action = { label: "Settings", onClick: () => void Linking.openSettings() };
+            return showErrorToast("Allow Sparkfold to add photos", action);
+          }
+        }
+        showSuccessToast(`${formatCount(images.length, "image")} saved to your photos`);
+      }),
+
+    shareDocuments: (documents: LibraryDocument[]) =>
+      runExport(async () => {
+        const copies = documents.map((document) => exportDocument(fileSystem, document));
+        await fileExporter.shareFiles(await Promise.all(copies));
+      }),
+
+    saveDocument: (document: LibraryDocument) =>
+      runExport(async () => {
+        const outcome = await fileExporter.saveToFiles(await exportDocument(fileSystem, document));
+        if (outcome === "saved") showSuccessToast("Saved to your files");
+      }),
+
+    openDocument: (document: LibraryDocument) =>
+      runExport(async () => {
+        const file = await exportDocument(fileSystem, document);
+        if ((await fileExporter.openFile(file)) === "opened") return;
+        showErrorToast("No app on this phone opens PDFs", {
+          label: "Share",
+          onClick: () => void runExport(() => fileExporter.shareFiles([file])),
+        });
+      }),
+  };
+}
