@@ -1,5 +1,1 @@
-const { name, slug, version, scheme } = require("../../config/createAppConfig").createAppConfig({
-  APP_VARIANT: "development",
-});
-
-module.exports = { name, slug, version, scheme, platforms: ["web"] };
+module.exports = require("../createDevAppConfig").createDevAppConfig(["web"]);

@@ -33,6 +33,7 @@ export function createBrowserPickers(
       pickPhotos: () => pickFiles(IMAGE_TYPES, true),
       takePhoto: () => pickFiles(IMAGE_TYPES, false),
       getPendingPhotos: async () => [],
+      deleteTemporaryCopies: () => fileSystem.deleteEntry(fileSystem.getCacheUri("picked")),
     },
     documentPicker: { pickPdfs: () => pickFiles("application/pdf", true) },
   };

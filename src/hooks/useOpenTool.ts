@@ -1,6 +1,7 @@
 import { router, useNavigationContainerRef } from "expo-router";
 
 import type { GenerateRequest } from "../../contract/schemas";
+import { replaceGeneratorDraft } from "../store/generatorDraft";
 import { useApp } from "./useApp";
 
 export type ToolRoute = "/generator" | "/prompt-builder" | "/images-to-pdf" | "/compressor";
@@ -31,7 +32,7 @@ export function useOpenGenerator() {
   const openTool = useOpenTool();
 
   return (fields: Pick<GenerateRequest, "prompt"> & Partial<GenerateRequest>) => {
-    stores.generatorDraft.setState(fields);
+    replaceGeneratorDraft(stores, fields);
     openTool("/generator");
   };
 }

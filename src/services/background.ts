@@ -28,7 +28,7 @@ export interface BackgroundProgress {
   percent: number | null;
 }
 
-export interface BackgroundRunner {
+export interface BackgroundSession {
   /**
    * Keeps JavaScript running after the user leaves the app, for as long as the OS allows. The
    * caller awaits each session call before it makes the next.
@@ -36,6 +36,9 @@ export interface BackgroundRunner {
   startSession(progress: BackgroundProgress, onCancel: () => void): Promise<void>;
   updateSession(progress: BackgroundProgress): Promise<void>;
   stopSession(): Promise<void>;
+}
+
+export interface BackgroundRunner extends BackgroundSession {
   /** Must be called while the entry file is evaluated: the OS may run `task` with no UI. */
   definePeriodicTask(task: () => Promise<void>): void;
   setPeriodicTaskEnabled(isEnabled: boolean): Promise<void>;

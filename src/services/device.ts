@@ -20,6 +20,8 @@ export interface ImagePicker {
   takePhoto(): Promise<PickedFile[]>;
   /** Returns, once, a selection that completed after Android destroyed the activity. */
   getPendingPhotos(): Promise<PickedFile[]>;
+  /** Deletes the copies that were never moved because the process was killed after a pick. */
+  deleteTemporaryCopies(): void;
 }
 
 export interface DocumentPicker {

@@ -4,6 +4,7 @@ import { isActiveState } from "../lib/jobs/jobStates";
 import type { KeyValueStore } from "../services/storage";
 import type { AppRuntime } from "./appRuntime";
 import { createPersistedStore } from "./persistedStore";
+import type { Stores } from "./stores";
 
 interface GeneratorDraft extends GenerateRequest {
   /** The most recent job and what it asked for, which the other fields may no longer match. */
@@ -19,12 +20,20 @@ export function createGeneratorDraftStore(keyValueStore: KeyValueStore) {
   });
 }
 
+function hasActiveJob(stores: Stores): boolean {
+  const { lastJob } = stores.generatorDraft.getState();
+  return lastJob !== null && isActiveState(stores.jobs.getState()[lastJob.id]?.state);
+}
+
+/** Sets `fields`, and clears the results or error of the previous prompt unless its job is active. */
+export function replaceGeneratorDraft(stores: Stores, fields: Partial<GenerateRequest>): void {
+  stores.generatorDraft.setState(hasActiveJob(stores) ? fields : { ...fields, lastJob: null });
+}
+
 /** Starts a job from the draft. Does nothing when the draft is invalid or its job is active. */
 export async function startGeneration({ services, stores, jobRunner }: AppRuntime): Promise<void> {
-  const draft = stores.generatorDraft.getState();
-  const request = generateRequestSchema.safeParse(draft).data;
-  const lastStatus = draft.lastJob && stores.jobs.getState()[draft.lastJob.id];
-  if (!request || isActiveState(lastStatus?.state)) return;
+  const request = generateRequestSchema.safeParse(stores.generatorDraft.getState()).data;
+  if (!request || hasActiveJob(stores)) return;
 
   const job = createGenerationJob(services, request);
   const { aspectRatio, count } = request;

@@ -82,6 +82,7 @@ export function createTestServices() {
       pickPhotos: jest.fn(async () => []),
       takePhoto: jest.fn(async () => []),
       getPendingPhotos: jest.fn(async () => []),
+      deleteTemporaryCopies: jest.fn(),
     },
     documentPicker: { pickPdfs: jest.fn(async () => []) },
     fileExporter: {

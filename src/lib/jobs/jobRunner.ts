@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Services } from "../../services/types";
-import { getErrorCode, throwIfCancelled } from "../errors";
+import { type ErrorCode, getErrorCode, throwIfCancelled } from "../errors";
 import type { Connection } from "../library/connection";
 import { CACHE_DIRECTORIES, getJobDirectoryPath } from "../library/paths";
 import type { Job, JobContext } from "./job";
@@ -10,6 +10,8 @@ import { saveJobState } from "./jobRecords";
 import { assertTransition, type JobStatus, type JobStatuses } from "./jobStates";
 
 export type JobRunner = ReturnType<typeof createJobRunner>;
+
+const FULL_DISK_THRESHOLD_BYTES = 20_000_000;
 
 type JobOutcome = Pick<JobStatus, "state" | "errorCode">;
 
@@ -88,6 +90,13 @@ export function createJobRunner(
     }
   }
 
+  /** iOS localizes file errors, so a full disk is also recognized by the free space. */
+  function classifyError(error: unknown): ErrorCode {
+    const errorCode = getErrorCode(error);
+    if (errorCode !== "unknown") return errorCode;
+    return fileSystem.getAvailableBytes() < FULL_DISK_THRESHOLD_BYTES ? "storage_full" : "unknown";
+  }
+
   async function runJob(job: Job, signal: AbortSignal): Promise<void> {
     let outcome: JobOutcome;
     try {
@@ -96,7 +105,7 @@ export function createJobRunner(
     } catch (error) {
       outcome = signal.aborted
         ? { state: "cancelled", errorCode: null }
-        : { state: "failed", errorCode: getErrorCode(error) };
+        : { state: "failed", errorCode: classifyError(error) };
       await discardJob(job, outcome);
     }
     activeJobs.delete(job.id);

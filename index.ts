@@ -1,0 +1,4 @@
+import { createNativeServices, getConfiguredApiUrl } from "./src/native/nativeServices";
+import { registerApp } from "./src/registerApp";
+
+registerApp(createNativeServices(getConfiguredApiUrl()));
