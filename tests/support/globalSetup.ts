@@ -1,3 +1,7 @@
+import { buildFakeApi } from "../../dev/api/buildFakeApi";
+
+/** Starts one fake API for all workers. They inherit its address through FAKE_API_URL. */
 export default async function globalSetup() {
-  process.env.FAKE_API_URL = "http://127.0.0.1:8787";
+  globalThis.fakeApi = await buildFakeApi();
+  process.env.FAKE_API_URL = await globalThis.fakeApi.listen({ host: "127.0.0.1", port: 0 });
 }

@@ -1,0 +1,53 @@
+import { createHash } from "node:crypto";
+
+import sharp from "sharp";
+
+import type { ImageVariant } from "../../../../contract/imagePaths";
+import { withInputContext } from "../../inputError";
+import { readSourceFile } from "./sourceFiles";
+
+const MAX_IMAGE_FILE_BYTES = 50_000_000;
+
+const VARIANT_ENCODINGS: Record<ImageVariant, { maxEdgePixels: number; quality: number }> = {
+  full: { maxEdgePixels: 1600, quality: 85 },
+  thumbnail: { maxEdgePixels: 640, quality: 80 },
+};
+
+export type EncodedImage = {
+  id: string;
+  /** Dimensions of the full variant. */
+  width: number;
+  height: number;
+  variants: Record<ImageVariant, Buffer>;
+};
+
+export async function readImageFile(filePath: string): Promise<EncodedImage> {
+  const bytes = await readSourceFile(filePath, MAX_IMAGE_FILE_BYTES);
+  const context = `${filePath}: is not a readable JPEG, PNG, WebP or AVIF image`;
+  return withInputContext(context, () => encodeImage(bytes));
+}
+
+/** The output is upright, sRGB and white where transparent. sharp drops EXIF and GPS data. */
+export async function encodeImage(sourceBytes: Buffer): Promise<EncodedImage> {
+  const [full, thumbnail] = await Promise.all([
+    encodeVariant(sourceBytes, "full"),
+    encodeVariant(sourceBytes, "thumbnail"),
+  ]);
+  const hash = createHash("sha256").update(full.data).update(thumbnail.data).digest("hex");
+
+  return {
+    id: hash.slice(0, 32),
+    width: full.info.width,
+    height: full.info.height,
+    variants: { full: full.data, thumbnail: thumbnail.data },
+  };
+}
+
+function encodeVariant(sourceBytes: Buffer, variant: ImageVariant) {
+  const { maxEdgePixels, quality } = VARIANT_ENCODINGS[variant];
+  return sharp(sourceBytes, { autoOrient: true, failOn: "error" })
+    .resize(maxEdgePixels, maxEdgePixels, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality })
+    .toBuffer({ resolveWithObject: true });
+}
