@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { JobStatuses } from "../lib/jobs/jobStates";
 import type { KeyValueStore } from "../services/storage";
 import { createGeneratorDraftStore } from "./generatorDraft";
+import { createPromptDraftStore } from "./promptDraft";
 import { createSessionStore } from "./session";
 import { createSettingsStore } from "./settings";
 
@@ -14,6 +15,7 @@ export function createStores(keyValueStore: KeyValueStore) {
     jobs: createStore<JobStatuses>(() => ({})),
     settings: createSettingsStore(keyValueStore),
     generatorDraft: createGeneratorDraftStore(keyValueStore),
+    promptDraft: createPromptDraftStore(keyValueStore),
   };
 }
 
@@ -37,5 +39,6 @@ export function resetUserStores(stores: Stores): void {
   resetStore(stores.jobs);
   resetStore(stores.settings);
   resetStore(stores.generatorDraft);
+  resetStore(stores.promptDraft);
   stores.session.setState({ interruptedKinds: [] });
 }

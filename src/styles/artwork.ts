@@ -1,3 +1,5 @@
+import type { StyleName } from "../lib/prompt/controlOptions";
+
 /** Downscaled illustrations that ship in the app. `npm run assets` writes the files. */
 export const artwork = {
   auroraLake: require("../../assets/artwork/aurora-lake.jpg"),
@@ -16,4 +18,19 @@ export const artwork = {
   poppyField: require("../../assets/artwork/impasto-poppy-field.jpg"),
   synthwaveSkyline: require("../../assets/artwork/synthwave-skyline.jpg"),
   watercolorCat: require("../../assets/artwork/watercolor-cat.jpg"),
+};
+
+export const styleArtwork: Record<StyleName, number> = {
+  watercolor: artwork.watercolorCat,
+  cinematic: artwork.lighthouse,
+  "paper cut": artwork.paperCutWhale,
+  synthwave: artwork.synthwaveSkyline,
+  "ink wash": artwork.inkMountains,
+  isometric: artwork.isometricRoom,
+  impressionist: artwork.poppyField,
+  "travel poster": artwork.cliffsideVillage,
+  minimalist: artwork.pastelArches,
+  cyberpunk: artwork.neonStreet,
+  "3D render": artwork.liquidChrome,
+  "product photo": artwork.perfumeBottle,
 };

@@ -1,0 +1,1 @@
+export { PromptBuilderScreen as default } from "../src/screens/promptBuilder/PromptBuilderScreen";

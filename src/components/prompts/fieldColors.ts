@@ -1,0 +1,15 @@
+import type { PromptFields } from "../../lib/prompt/promptFields";
+import type { ColorName } from "../../styles/theme";
+
+/** A field has one color in its picker, in the preview and in a preset's badges. */
+export const FIELD_COLORS: Record<keyof PromptFields, ColorName> = {
+  subject: "text",
+  style: "violet",
+  medium: "textBody",
+  lighting: "primary",
+  mood: "rose",
+  framing: "sky",
+  palette: "success",
+  extra: "textBody",
+  negative: "danger",
+};

@@ -1,0 +1,178 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "../../../../tests/support/renderApp";
+import { clearPromptDraft, loadPresetIntoBuilder } from "../../../store/promptDraft";
+
+const route = "/prompt-builder";
+const findButton = (name) => screen.findByRole("button", { name });
+
+async function renderBuilder(options = {}) {
+  const result = await renderApp({ route, ...options });
+  await result.user.paste(screen.getByLabelText("Subject"), "a cat");
+  await result.user.paste(screen.getByLabelText("Negative terms"), "text");
+  return result;
+}
+
+async function savePreset(user, name, buttonName = "Save") {
+  await user.press(await findButton("Save preset"));
+  await user.paste(await screen.findByLabelText("Preset name"), name);
+  await user.press(await findButton(buttonName));
+}
+
+const listPresets = (app) => app.library.presets.listPage({ query: "", offset: 0, limit: 10 });
+
+test("requires a subject", async () => {
+  const { user } = await renderApp({ route });
+
+  await user.press(await findButton("Use in generator"));
+
+  expect(await screen.findByText("Describe a subject first")).toBeOnTheScreen();
+});
+
+test("previews a picker's custom value", async () => {
+  const { user } = await renderBuilder();
+
+  await user.press(await findButton("Mood: Any"));
+  await user.type(screen.getByLabelText("Your own mood"), "very sleepy", { submitEditing: true });
+
+  expect(await screen.findByText("a cat, very sleepy mood, avoid: text")).toBeOnTheScreen();
+});
+
+test("Clear unsets a picker", async () => {
+  const { user } = await renderBuilder();
+  await user.press(await findButton("Shuffle"));
+
+  await user.press(await findButton(/^Mood:/));
+  await user.press(await findButton("Clear"));
+
+  expect(await findButton("Mood: Any")).toBeOnTheScreen();
+});
+
+test("warns when the prompt is cut", async () => {
+  const { user } = await renderBuilder();
+
+  await user.paste(screen.getByLabelText("Extra details"), "a".repeat(1000));
+
+  expect(screen.getByText(/^Cut to fit 1,000 characters/)).toBeOnTheScreen();
+});
+
+test("Copy puts the assembled prompt on the clipboard", async () => {
+  const setStringAsync = jest.spyOn(require("expo-clipboard"), "setStringAsync");
+  const { user } = await renderBuilder();
+
+  await user.press(await findButton("Copy"));
+
+  await screen.findByText("Prompt copied");
+  expect(setStringAsync).toHaveBeenCalledWith("a cat, avoid: text");
+});
+
+test("keeps the draft across a restart", async () => {
+  const { services } = await renderBuilder();
+
+  await renderApp({ route, services });
+
+  expect(screen.getByLabelText("Subject")).toHaveDisplayValue("a cat");
+});
+
+test("Clear all empties the fields after confirmation", async () => {
+  const { user } = await renderBuilder();
+
+  await user.press(await findButton("Clear all"));
+  await user.press(await findButton("Clear prompt"));
+
+  expect(await screen.findByLabelText("Subject")).toHaveDisplayValue("");
+});
+
+describe("presets", () => {
+  async function renderWithSavedPreset() {
+    const result = await renderBuilder();
+    await savePreset(result.user, "Window cat");
+    await screen.findByText("Editing “Window cat”");
+    const [preset] = await listPresets(result.app);
+    return { ...result, preset };
+  }
+
+  test("rejects a blank name", async () => {
+    const { user } = await renderBuilder();
+
+    await savePreset(user, "   ");
+
+    expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
+  });
+
+  test("a saved preset reopens with its fields", async () => {
+    const { app, preset } = await renderWithSavedPreset();
+    await act(async () => clearPromptDraft(app.stores));
+
+    await act(async () => loadPresetIntoBuilder(app.stores, preset));
+
+    expect(screen.getByLabelText("Subject")).toHaveDisplayValue("a cat");
+  });
+
+  test.each([
+    ["Update", ["Renamed"]],
+    ["Save as new", ["Renamed", "Window cat"]],
+  ])("%s on an open preset leaves the presets %j", async (buttonName, expectedNames) => {
+    const { app, user } = await renderWithSavedPreset();
+
+    await savePreset(user, "Renamed", buttonName);
+
+    await screen.findByText("Editing “Renamed”");
+    expect((await listPresets(app)).map((preset) => preset.name)).toEqual(expectedNames);
+  });
+
+  test("keeps the fields as an unsaved draft when the open preset is deleted", async () => {
+    const { app, preset } = await renderWithSavedPreset();
+
+    await act(() => app.library.presets.deleteRecords([preset.id]));
+
+    await waitFor(() => expect(screen.queryByText("Editing “Window cat”")).not.toBeOnTheScreen());
+    expect(screen.getByText("a cat, avoid: text")).toBeOnTheScreen();
+  });
+});
+
+describe("Enhance with AI", () => {
+  test("rewrites the description and keeps the negative terms", async () => {
+    const { user } = await renderBuilder();
+
+    await user.press(await findButton("Enhance with AI"));
+
+    expect(await screen.findByText(/cat.{20,}, avoid: text$/)).toBeOnTheScreen();
+  });
+
+  test("Undo restores the assembled prompt", async () => {
+    const { user } = await renderBuilder();
+    await user.press(await findButton("Enhance with AI"));
+
+    await user.press(await findButton("Undo"));
+
+    expect(screen.getByText("a cat, avoid: text")).toBeOnTheScreen();
+  });
+
+  test("Cancel aborts the request", async () => {
+    const { user, services } = await renderBuilder({ apiMode: "slow" });
+    const enhancePrompt = jest.spyOn(services.api, "enhancePrompt");
+    await user.press(await findButton("Enhance with AI"));
+
+    await user.press(await findButton("Cancel"));
+
+    await findButton("Enhance with AI");
+    expect(enhancePrompt.mock.lastCall[1].aborted).toBe(true);
+  });
+
+  test("a failure shows the banner and keeps the text", async () => {
+    const { user } = await renderBuilder({ apiMode: "rate_limited" });
+
+    await user.press(await findButton("Enhance with AI"));
+
+    expect(await screen.findByText("Busy, try again shortly")).toBeOnTheScreen();
+    expect(screen.getByText("a cat, avoid: text")).toBeOnTheScreen();
+  });
+
+  test("is disabled offline, with the reason", async () => {
+    await renderBuilder({ isOnline: false });
+
+    expect(await findButton("Enhance with AI")).toBeDisabled();
+    expect(screen.getByText("You're offline. Enhance needs a connection.")).toBeOnTheScreen();
+  });
+});
