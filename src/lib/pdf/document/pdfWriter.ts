@@ -1,0 +1,186 @@
+import { type PDFDict, PDFRef } from "pdf-lib/cjs";
+
+import type { FileWriter } from "../../../services/fileSystem";
+import { type Chunks, concatenateChunks, encodeLatin1 } from "../bytes/byteSource";
+import { deflateChunks } from "../bytes/flate";
+import { collectChunks } from "../task/files";
+import type { PdfTask } from "../task/task";
+import {
+  formatStreamRows,
+  formatTable,
+  type ObjectLocation,
+  STREAM_FORMAT_ENTRIES,
+} from "./crossReferenceFormat";
+import { createDictionary, updateDictionary } from "./objects";
+
+const WRITE_BUFFER_BYTES = 65_536;
+const OBJECTS_PER_STREAM = 500;
+const STREAM_END = "\nendstream\nendobj\n";
+const LARGEST_OBJECT_NUMBER = 9_999_999;
+/** Writing an object changes its row of a cross-reference stream and, by prediction, the next. */
+const UNWRITTEN_ENTRY_BYTES = 12;
+
+export interface PdfFormat {
+  version: string;
+  /** Object streams and cross-reference streams need PDF 1.5. */
+  hasObjectStreams: boolean;
+}
+
+function formatStreamStart(objectNumber: number, dictionary: PDFDict, bodyBytes: number): string {
+  return `${objectNumber} 0 obj\n${updateDictionary(dictionary, { Length: bodyBytes })}\nstream\n`;
+}
+
+/** Returns an upper bound on the bytes that `writeStream` adds to the file. */
+export function measureStream(dictionary: PDFDict, bodyBytes: number): number {
+  const start = formatStreamStart(LARGEST_OBJECT_NUMBER, dictionary, bodyBytes);
+  return start.length + bodyBytes + STREAM_END.length;
+}
+
+/** Appends objects to a file in any order, and retains only their locations. Await each call. */
+export class PdfWriter {
+  private readonly task: PdfTask;
+  private readonly file: FileWriter;
+  private readonly format: PdfFormat;
+  /** By object number. Null until the object is written. */
+  private readonly locations: (ObjectLocation | null)[] = [null];
+  private readonly unpackedObjects: { objectNumber: number; text: string }[] = [];
+  private readonly bufferedChunks: Uint8Array[] = [];
+  private flushedBytes = 0;
+  private sizeBytes = 0;
+
+  constructor(task: PdfTask, file: FileWriter, format: PdfFormat) {
+    this.task = task;
+    this.file = file;
+    this.format = format;
+    this.appendText(`%PDF-${format.version}\n%\xe2\xe3\xcf\xd3\n`);
+  }
+
+  allocateObjectNumber(): number {
+    return this.locations.push(null) - 1;
+  }
+
+  allocateReference(): PDFRef {
+    return PDFRef.of(this.allocateObjectNumber());
+  }
+
+  /** `text` is the serialized value of an object that is not a stream. */
+  async writeObject(objectNumber: number, text: string): Promise<void> {
+    if (this.format.hasObjectStreams) {
+      this.unpackedObjects.push({ objectNumber, text });
+      if (this.unpackedObjects.length === OBJECTS_PER_STREAM) await this.packObjects();
+    } else {
+      this.locations[objectNumber] = { type: "file", offset: this.sizeBytes };
+      this.appendText(`${objectNumber} 0 obj\n${text}\nendobj\n`);
+    }
+  }
+
+  async writeStream(reference: PDFRef, dictionary: PDFDict, bodyBytes: number, body: Chunks) {
+    this.locations[reference.objectNumber] = { type: "file", offset: this.sizeBytes };
+    this.appendText(formatStreamStart(reference.objectNumber, dictionary, bodyBytes));
+    for (const chunk of body) {
+      this.appendBytes(chunk);
+      await this.task.yieldIfDue();
+    }
+    this.appendText(STREAM_END);
+  }
+
+  writeStreamBytes(reference: PDFRef, dictionary: PDFDict, body: Uint8Array): Promise<void> {
+    return this.writeStream(reference, dictionary, body.length, [body]);
+  }
+
+  /** Returns the size of the finished file, without the streams that are still to be written. */
+  async measureFixedBytes(trailer: PDFDict): Promise<number> {
+    await this.packObjects();
+    const unwrittenCount = this.locations.filter((location) => !location).length;
+    const ending = await this.formatEnding(trailer);
+    return this.sizeBytes + ending.length + unwrittenCount * UNWRITTEN_ENTRY_BYTES;
+  }
+
+  /** Writes the cross-reference section and `trailer`, and returns the size of the file. */
+  async finishFile(trailer: PDFDict): Promise<number> {
+    await this.packObjects();
+    this.appendBytes(await this.formatEnding(trailer));
+    this.flushBuffer();
+    return this.sizeBytes;
+  }
+
+  private async packObjects(): Promise<void> {
+    const objects = this.unpackedObjects.splice(0);
+    if (objects.length === 0) return;
+
+    const reference = this.allocateReference();
+    let offsetTable = "";
+    let values = "";
+    objects.forEach(({ objectNumber, text }, index) => {
+      this.locations[objectNumber] = {
+        type: "packed",
+        streamNumber: reference.objectNumber,
+        index,
+      };
+      offsetTable += `${objectNumber} ${values.length} `;
+      values += `${text}\n`;
+    });
+
+    const dictionary = createDictionary({
+      Type: "ObjStm",
+      N: objects.length,
+      First: offsetTable.length,
+      Filter: "FlateDecode",
+    });
+    const body = await collectChunks(
+      this.task,
+      deflateChunks([encodeLatin1(offsetTable + values)]),
+    );
+    await this.writeStreamBytes(reference, dictionary, body);
+  }
+
+  private async formatEnding(trailer: PDFDict): Promise<Uint8Array> {
+    const footer = `startxref\n${this.sizeBytes}\n%%EOF\n`;
+    if (!this.format.hasObjectStreams) {
+      const table = await collectChunks(this.task, formatTable(this.locations));
+      const dictionary = updateDictionary(trailer, { Size: this.locations.length });
+      return concatenateChunks([table, encodeLatin1(`trailer\n${dictionary}\n${footer}`)]);
+    }
+
+    // The cross-reference stream is the last object, and lists itself.
+    const locations = this.locations.concat({ type: "file", offset: this.sizeBytes });
+    const rows = await collectChunks(this.task, formatStreamRows(locations));
+    const body = await collectChunks(this.task, deflateChunks([rows]));
+    const dictionary = updateDictionary(trailer, {
+      ...STREAM_FORMAT_ENTRIES,
+      Size: locations.length,
+    });
+    const start = formatStreamStart(locations.length - 1, dictionary, body.length);
+    return concatenateChunks([encodeLatin1(start), body, encodeLatin1(STREAM_END + footer)]);
+  }
+
+  private appendText(text: string): void {
+    this.appendBytes(encodeLatin1(text));
+  }
+
+  private appendBytes(bytes: Uint8Array): void {
+    this.bufferedChunks.push(bytes);
+    this.sizeBytes += bytes.length;
+    if (this.sizeBytes - this.flushedBytes >= WRITE_BUFFER_BYTES) this.flushBuffer();
+  }
+
+  private flushBuffer(): void {
+    this.file.writeBytes(concatenateChunks(this.bufferedChunks.splice(0)));
+    this.flushedBytes = this.sizeBytes;
+  }
+}
+
+/** Keeps a new file at `uri` open while `action` writes it. */
+export async function writePdf<Result>(
+  task: PdfTask,
+  uri: string,
+  format: PdfFormat,
+  action: (writer: PdfWriter) => Promise<Result>,
+): Promise<Result> {
+  const file = task.fileSystem.openWriter(uri);
+  try {
+    return await action(new PdfWriter(task, file, format));
+  } finally {
+    file.close();
+  }
+}

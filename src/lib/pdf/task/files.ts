@@ -1,0 +1,49 @@
+import { type ByteSource, type Chunks, concatenateChunks, limitChunks } from "../bytes/byteSource";
+import { MAX_DECODED_STREAM_BYTES } from "../limits";
+import type { PdfTask } from "./task";
+
+/** Keeps the file at `uri` open while `action` runs. */
+export async function readFile<Result>(
+  task: PdfTask,
+  uri: string,
+  action: (source: ByteSource) => Result | Promise<Result>,
+): Promise<Result> {
+  const reader = task.fileSystem.openReader(uri);
+  try {
+    return await action(reader);
+  } finally {
+    reader.close();
+  }
+}
+
+/** Returns the URI of the new file. */
+export async function writeTemporaryFile(task: PdfTask, extension: string, chunks: Chunks) {
+  const uri = task.createTemporaryUri(extension);
+  const writer = task.fileSystem.openWriter(uri);
+  try {
+    for (const chunk of chunks) {
+      writer.writeBytes(chunk);
+      await task.yieldIfDue();
+    }
+  } finally {
+    writer.close();
+  }
+  return uri;
+}
+
+/** Reads `chunks` into memory without blocking the thread. */
+export async function collectChunks(task: PdfTask, chunks: Chunks): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  for (const chunk of limitChunks(chunks, MAX_DECODED_STREAM_BYTES)) {
+    parts.push(chunk);
+    await task.yieldIfDue();
+  }
+  return concatenateChunks(parts);
+}
+
+/** Moves an output of the codec to a URI that can be returned to the engine's caller. */
+export async function keepEncodedImage(task: PdfTask, encodedUri: string, extension: string) {
+  const uri = task.createTemporaryUri(extension);
+  await task.fileSystem.moveFile(encodedUri, uri);
+  return task.keepFile(uri);
+}

@@ -1,0 +1,95 @@
+import { AppError, getErrorCode, throwIfCancelled } from "../../errors";
+import type { PdfContext, PdfServices } from "../types";
+
+const TIME_SLICE_MS = 16;
+/** Below this, a failure of the codec is attributed to the disk: Android does not report ENOSPC. */
+const LOW_STORAGE_BYTES = 5_000_000;
+
+/** One call of the engine: its services, temporary files, time slicing and cancellation. */
+export interface PdfTask extends Pick<PdfServices, "fileSystem" | "imageCodec"> {
+  /** Returns the URI of a file that is deleted when the task ends. */
+  createTemporaryUri(extension: string): string;
+  /** Deletes `uri` when the task ends. */
+  trackFile(uri: string): void;
+  /** Exempts `uri` from deletion if the task succeeds, and returns it. */
+  keepFile(uri: string): string;
+  /** Lets events run when the time slice is used up. Rejects when the task is cancelled. */
+  yieldIfDue(): Promise<void>;
+}
+
+function createYielder(services: PdfServices, signal: AbortSignal): PdfTask["yieldIfDue"] {
+  let sliceStartMs = Date.now();
+  // Concurrent callers share one yield, and so one time slice.
+  let pendingYield: Promise<void> | null = null;
+
+  async function startNextSlice() {
+    await services.yieldToEventLoop();
+    sliceStartMs = Date.now();
+    pendingYield = null;
+  }
+
+  return async () => {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) await (pendingYield ??= startNextSlice());
+    throwIfCancelled(signal);
+  };
+}
+
+/** Throws when `error` is due to cancellation or a full disk, and so is no fault of the input. */
+export function rethrowIfFatal(task: PdfTask, error: unknown): void {
+  const code = getErrorCode(error);
+  if (code === "cancelled") throw error;
+  const isStorageFull =
+    code === "storage_full" ||
+    (code === "unknown" && task.fileSystem.getAvailableBytes() < LOW_STORAGE_BYTES);
+  if (isStorageFull) throw new AppError("storage_full", String(error), { cause: error });
+}
+
+export async function runTask<Result>(
+  services: PdfServices,
+  context: PdfContext,
+  action: (task: PdfTask) => Promise<Result>,
+): Promise<Result> {
+  const temporaryUris = new Set<string>();
+  const keptUris: string[] = [];
+  const task: PdfTask = {
+    fileSystem: services.fileSystem,
+    imageCodec: services.imageCodec,
+    createTemporaryUri(extension) {
+      const uri = context.createTemporaryUri(extension);
+      temporaryUris.add(uri);
+      return uri;
+    },
+    trackFile: (uri) => temporaryUris.add(uri),
+    keepFile(uri) {
+      keptUris.push(uri);
+      return uri;
+    },
+    yieldIfDue: createYielder(services, context.signal),
+  };
+
+  try {
+    throwIfCancelled(context.signal);
+    const result = await action(task);
+    throwIfCancelled(context.signal);
+    keptUris.forEach((uri) => temporaryUris.delete(uri));
+    return result;
+  } catch (error) {
+    rethrowIfFatal(task, error);
+    throw error;
+  } finally {
+    temporaryUris.forEach((uri) => services.fileSystem.deleteEntry(uri));
+  }
+}
+
+/** Returns null when `action` fails because of its input. */
+export async function tryOrNull<Result>(
+  task: PdfTask,
+  action: () => Result | Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await action();
+  } catch (error) {
+    rethrowIfFatal(task, error);
+    return null;
+  }
+}
