@@ -1,13 +1,16 @@
 import cors from "@fastify/cors";
 import type { FastifyInstance } from "fastify";
 
-import { buildServer } from "../../server/src/buildServer";
-import type { ModelRouteOptions } from "../../server/src/routes/modelRoutes";
+import { buildServer, type ServerOptions } from "../../server/src/buildServer";
 import { createFakeModel } from "./fakeModel";
 import { registerFakeModes } from "./fakeModes";
 import { createMemoryContentRepository, readFixtures } from "./fixtureContent";
 
-type FakeApiOptions = Partial<ModelRouteOptions> & { generationDelayMs?: number };
+/** Loopback and private addresses. A public web page must not be able to use --real-model. */
+const LOCAL_ORIGIN_PATTERN =
+  /^http:\/\/(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?$/;
+
+type FakeApiOptions = Partial<ServerOptions> & { generationDelayMs?: number };
 
 /** The production routes over fixture content, a fake model and no rate limit. */
 export async function buildFakeApi(options: FakeApiOptions = {}): Promise<FastifyInstance> {
@@ -22,7 +25,7 @@ export async function buildFakeApi(options: FakeApiOptions = {}): Promise<Fastif
     ...overrides,
   });
 
-  await server.register(cors, { origin: true });
+  await server.register(cors, { origin: LOCAL_ORIGIN_PATTERN });
   registerFakeModes(server);
   // Without this, closing would wait for every request that the slow mode is delaying.
   server.addHook("preClose", async () => server.server.closeAllConnections());

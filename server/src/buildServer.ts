@@ -1,4 +1,4 @@
-import { fastify, type FastifyInstance, LogController } from "fastify";
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 
 import { type ContentRouteOptions, registerContentRoutes } from "./routes/contentRoutes";
 import { sendError, sendErrorCode } from "./routes/errorResponses";
@@ -12,8 +12,8 @@ export type ServerOptions = ContentRouteOptions &
   ModelRouteOptions & {
     /** Addresses and CIDR ranges whose X-Forwarded-For header is honoured. Default: none. */
     trustedProxies?: string[];
-    /** Receives JSON log lines. Default: no logging. */
-    logStream?: { write(line: string): void };
+    /** Default: no logging. */
+    logger?: FastifyBaseLogger;
   };
 
 export function buildServer(options: ServerOptions): FastifyInstance {
@@ -21,7 +21,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: options.trustedProxies ?? false,
-    logger: options.logStream ? { stream: options.logStream } : false,
+    loggerInstance: options.logger,
     // Fastify's request logs contain the client address and the URL.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,

@@ -19,8 +19,8 @@ export function splitPrompt(prompt: string): { description: string; negativeTerm
 export function composeEnhancedPrompt(originalPrompt: string, rewrittenText: string): string {
   const { negativeTerms } = splitPrompt(originalPrompt);
   const suffix = negativeTerms ? `, avoid: ${negativeTerms}` : "";
-  const { description } = splitPrompt(
-    truncateAtWord(rewrittenText, MAX_PROMPT_LENGTH - suffix.length),
+  const description = trimSeparators(
+    truncateAtWord(splitPrompt(rewrittenText).description, MAX_PROMPT_LENGTH - suffix.length),
   );
   return description ? description + suffix : originalPrompt;
 }

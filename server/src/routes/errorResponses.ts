@@ -23,7 +23,9 @@ export function sendErrorCode(reply: FastifyReply, status: number, code: ApiErro
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const route = request.routeOptions.url;
 
-  if (error instanceof ApiError) {
+  if (reply.raw.destroyed) {
+    request.log.info({ route }, "client disconnected");
+  } else if (error instanceof ApiError) {
     const status = STATUS_BY_ERROR_CODE[error.code];
     request.log[status >= 500 ? "error" : "warn"]({ route, code: error.code }, error.message);
     if (error.retryAfterSeconds !== undefined) {

@@ -9,9 +9,6 @@ import type { ModelClient } from "../model/modelClient";
 /** An image costs one rate limit point. */
 const ENHANCE_POINTS = 1;
 
-/** In stable-diffusion.cpp, this tag lets a prompt override the size, count and step count. */
-const CONTROL_TAG_PATTERN = /sd_cpp_extra_args/i;
-
 export type ModelRouteOptions = { modelClient: ModelClient; rateLimiter: RateLimiter };
 
 export function registerModelRoutes(server: FastifyInstance, options: ModelRouteOptions): void {
@@ -50,14 +47,11 @@ export function createDisconnectSignal(reply: FastifyReply): AbortSignal {
   return controller.signal;
 }
 
-function parseBody<Body extends { prompt: string }>(schema: z.ZodType<Body>, body: unknown): Body {
+function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   const result = schema.safeParse(body);
   if (!result.success) {
     const fieldNames = result.error.issues.map((issue) => issue.path.join(".") || "body");
     throw new ApiError("invalid_request", `invalid request fields: ${fieldNames.join(", ")}`);
-  }
-  if (CONTROL_TAG_PATTERN.test(result.data.prompt)) {
-    throw new ApiError("invalid_request", "prompt contains a model control tag");
   }
   return result.data;
 }

@@ -8,9 +8,10 @@ import { readSourceFile } from "./sourceFiles";
 
 const MAX_IMAGE_FILE_BYTES = 50_000_000;
 
-const VARIANT_ENCODINGS: Record<ImageVariant, { maxEdgePixels: number; quality: number }> = {
-  full: { maxEdgePixels: 1600, quality: 85 },
-  thumbnail: { maxEdgePixels: 640, quality: 80 },
+const VARIANT_ENCODINGS = {
+  full: { maxWidth: 1600, maxHeight: 1600, quality: 85 },
+  // One column of the app's two-column grid, at three pixels per point.
+  thumbnail: { maxWidth: 540, maxHeight: 960, quality: 75 },
 };
 
 export type EncodedImage = {
@@ -44,9 +45,9 @@ export async function encodeImage(sourceBytes: Buffer): Promise<EncodedImage> {
 }
 
 function encodeVariant(sourceBytes: Buffer, variant: ImageVariant) {
-  const { maxEdgePixels, quality } = VARIANT_ENCODINGS[variant];
+  const { maxWidth, maxHeight, quality } = VARIANT_ENCODINGS[variant];
   return sharp(sourceBytes, { autoOrient: true, failOn: "error" })
-    .resize(maxEdgePixels, maxEdgePixels, { fit: "inside", withoutEnlargement: true })
+    .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });

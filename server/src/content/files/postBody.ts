@@ -15,9 +15,10 @@ const ALLOWED_TAGS = [
   ...["a", "strong", "em", "s", "code", "br"],
 ];
 /** The post's title is the only top-level heading. */
-const TAG_REPLACEMENTS = { h1: "h2", h4: "h3", h5: "h3", h6: "h3", b: "strong", i: "em", del: "s" };
+const TAG_REPLACEMENTS = { h1: "h2", h4: "h3", h5: "h3", h6: "h3" };
 
-const markdownRenderer = new MarkdownIt({ html: true });
+/** Raw HTML stays text, so that a placeholder such as <subject> in a prompt guide survives. */
+const markdownRenderer = new MarkdownIt({ html: false });
 
 type PostBody = { bodyHtml: string; bodyImages: EncodedImage[] };
 

@@ -1,4 +1,4 @@
-import { parse as parseYaml } from "yaml";
+import { isScalar, parseDocument, visit } from "yaml";
 import { z } from "zod";
 
 import { InputError, parseInput, withInputContext } from "../../inputError";
@@ -43,9 +43,7 @@ export async function readPostFile(postPath: string): Promise<PostDraft> {
     const [, yaml, markdown = ""] = FRONT_MATTER_PATTERN.exec(text.replace(/\r\n?/g, "\n")) ?? [];
     if (!yaml) throw new InputError('must start with front matter between two "---" lines');
 
-    // The failsafe schema keeps every value a string: `title: 1984` is not a number.
-    const frontMatter: unknown = parseYaml(yaml, { schema: "failsafe" });
-    const { cover, ...fields } = parseInput(frontMatterSchema, frontMatter, "front matter");
+    const { cover, ...fields } = parseFrontMatter(yaml);
 
     return {
       ...fields,
@@ -54,4 +52,23 @@ export async function readPostFile(postPath: string): Promise<PostDraft> {
       coverImage: await readImageFile(resolveReference(postPath, cover)),
     };
   });
+}
+
+function parseFrontMatter(yaml: string): z.infer<typeof frontMatterSchema> {
+  // The failsafe schema keeps every value a string: `title: 1.50` is not a number.
+  const document = parseDocument(yaml, { schema: "failsafe" });
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    throw new InputError(`${syntaxError.message}\nA value that contains ": " must be in quotes.`);
+  }
+
+  // YAML would silently read `title: Tip #1` as "Tip".
+  visit(document, {
+    Pair(_index, { key, value }) {
+      if (isScalar(value) && value.type === "PLAIN" && /^\S/.test(value.comment ?? "")) {
+        throw new InputError(`${String(key)}: "#" starts a YAML comment; put the value in quotes`);
+      }
+    },
+  });
+  return parseInput(frontMatterSchema, document.toJS(), "front matter");
 }
