@@ -15,6 +15,7 @@ function addSystemBars(): void {
     body { background: ${colors.background}; color-scheme: dark; }
     * { scrollbar-width: none; }
     input, textarea { outline: none; }
+    textarea { field-sizing: content; }
     /* A browser scrolls an overflow:hidden element to reveal a focused child. A phone does not. */
     [aria-modal], [aria-modal] > *, [aria-modal] > * > *, [aria-modal] > * > * > * { overflow: clip !important; }
     /* A page cannot set env(safe-area-inset-*), so the element that measures them is overridden. */

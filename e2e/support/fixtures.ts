@@ -56,6 +56,9 @@ export const test = baseTest.extend({
       }
     });
 
+    // Disconnects Fast Refresh, so that a file saved during the run does not reload the page.
+    await page.routeWebSocket(/./, () => undefined);
+
     await provide(createPreview(page, testInfo));
 
     expect(consoleProblems).toEqual([]);

@@ -51,10 +51,16 @@ export function useExportActions() {
         await fileExporter.shareFiles(await Promise.all(copies));
       }),
 
-    saveDocument: (document: LibraryDocument) =>
+    /** Shows one save dialog for each document, and stops at the first that is cancelled. */
+    saveDocuments: (documents: LibraryDocument[]) =>
       runExport(async () => {
-        const outcome = await fileExporter.saveToFiles(await exportDocument(fileSystem, document));
-        if (outcome === "saved") showSuccessToast("Saved to your files");
+        for (const document of documents) {
+          const outcome = await fileExporter.saveToFiles(
+            await exportDocument(fileSystem, document),
+          );
+          if (outcome === "cancelled") return;
+        }
+        showSuccessToast("Saved to your files");
       }),
 
     openDocument: (document: LibraryDocument) =>

@@ -58,10 +58,24 @@ export function useRecordCount(kind: RecordKind, query = "") {
   });
 }
 
-export function useJobImages(jobId: string | undefined) {
+/** Ids of one job's images when `jobId` is set, and otherwise of all images that match `query`. */
+export function useImageIds({ jobId, query = "" }: { jobId?: string; query?: string }) {
+  const { images } = useApp().library;
+  return useQuery({
+    queryKey: [LIBRARY_QUERY_KEY, "images", "ids", jobId, query],
+    queryFn: () => (jobId ? images.listIdsByJobId(jobId) : images.listIds(query)),
+    // A cached list may lack the image that the viewer opens on.
+    gcTime: 0,
+  });
+}
+
+export function useJobImages(jobId: string) {
   const { library } = useApp();
   return useQuery({
     queryKey: [LIBRARY_QUERY_KEY, "images", "byJobId", jobId],
-    queryFn: () => (jobId ? library.images.listByJobId(jobId) : []),
+    queryFn: async () => ({
+      images: await library.images.listByIds(await library.images.listIdsByJobId(jobId)),
+      receivedCount: await library.images.getReceivedCount(jobId),
+    }),
   });
 }

@@ -9,6 +9,7 @@ interface Settings {
   hasRequestedNotifications: boolean;
   /** Null until the first fetch of the posts feed. */
   knownPostIds: string[] | null;
+  lastPressedNotificationId: string | null;
 }
 
 export function createSettingsStore(keyValueStore: KeyValueStore) {
@@ -18,5 +19,6 @@ export function createSettingsStore(keyValueStore: KeyValueStore) {
     lastFeedFetch: null,
     hasRequestedNotifications: false,
     knownPostIds: null,
+    lastPressedNotificationId: null,
   });
 }

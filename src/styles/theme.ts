@@ -21,6 +21,8 @@ export const colors = {
   violet: "#C4B5FD",
   sky: "#7DD3FC",
   rose: "#FDA4AF",
+  peach: "#FDBA74",
+  orchid: "#F0ABFC",
   divider: "#FFFFFF14",
   outline: "#FFFFFF26",
   white: "#FFFFFF",

@@ -3,6 +3,7 @@ import Svg, { Path, Rect } from "react-native-svg";
 
 import { artwork } from "../../styles/artwork";
 import { colors, illustrationColors, radii } from "../../styles/theme";
+import { Icon } from "../common/Icon";
 import { AppImage } from "../images/AppImage";
 import { CardStack } from "../images/CardStack";
 
@@ -83,7 +84,27 @@ export function PageStackIllustration({ pageWidth }: { pageWidth: number }) {
   );
 }
 
+export function CompressionIllustration({ pageWidth }: { pageWidth: number }) {
+  return (
+    <View aria-hidden style={styles.compression}>
+      <View style={styles.original}>
+        <PageIllustration width={pageWidth} figure="barChart" />
+      </View>
+      <View style={styles.result}>
+        <Icon name="arrow-forward" size={pageWidth / 4} color="success" />
+        <View style={styles.resultOutline}>
+          <PageIllustration width={pageWidth * 0.58} figure="barChart" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  compression: { flexDirection: "row", alignItems: "flex-end", gap: 4 },
+  original: { opacity: 0.45 },
+  result: { flexDirection: "row", alignItems: "center", gap: 4 },
+  resultOutline: { borderWidth: 2, borderColor: colors.success, borderRadius: radii.page + 2 },
   page: {
     alignItems: "center",
     justifyContent: "center",

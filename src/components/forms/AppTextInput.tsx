@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { use } from "react";
+import { type RefCallback, use } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { applyOpacity, colors, typography } from "../../styles/theme";
@@ -8,6 +8,7 @@ import { IsInSheetContext } from "../common/Sheet";
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
+  ref?: RefCallback<unknown>;
 }
 
 /** A themed input with no frame, for screens and sheets. `label` is for screen readers only. */

@@ -2,33 +2,25 @@ import type { GenerateRequest, ImagePayload } from "../../../contract/schemas";
 import type { DecodedImage } from "../../services/imageCodec";
 import type { Services } from "../../services/types";
 import { AppError, throwIfCancelled } from "../errors";
+import { insertGenerationJob, saveReceivedCount } from "../library/generationJobRecords";
 import { IMAGE_EXTENSIONS, type ImageRow, insertImage } from "../library/imageRepository";
-import { writeRow } from "../library/recordQueries";
 import type { Job, JobContext } from "./job";
 
 type GenerationServices = Pick<Services, "api" | "fileSystem" | "imageCodec" | "createUuid">;
 
-/** Covers a tile of the three-column Library grid on a 3x display. */
-const THUMBNAIL_SHORT_EDGE_PIXELS = 432;
+/** Covers a tile of a two-column grid on a 3x display. */
+const THUMBNAIL_SHORT_EDGE_PIXELS = 576;
 const THUMBNAIL_QUALITY = 0.8;
 
 export function createGenerationJob(services: GenerationServices, request: GenerateRequest): Job {
   const jobId = services.createUuid();
-  const { prompt, aspectRatio, count } = request;
+  const { prompt, aspectRatio } = request;
 
   return {
     id: jobId,
     kind: "generate",
 
-    insertRecord: (transaction) =>
-      writeRow(transaction, "generation_jobs", {
-        id: jobId,
-        prompt,
-        aspect_ratio: aspectRatio,
-        count,
-        state: "queued",
-        started_at: new Date().toISOString(),
-      }),
+    insertRecord: (transaction) => insertGenerationJob(transaction, jobId, request),
 
     async execute(context) {
       const payloads = await services.api.generateImages(request, context.signal);
@@ -48,6 +40,7 @@ export function createGenerationJob(services: GenerationServices, request: Gener
         state: "succeeded",
         async saveOutput(transaction) {
           for (const image of images) await insertImage(transaction, image);
+          await saveReceivedCount(transaction, jobId, images.length);
         },
       };
     },

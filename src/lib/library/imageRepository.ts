@@ -64,12 +64,21 @@ export function createImageRepository(connection: Connection, fileSystem: FileSy
   return {
     ...queries,
 
-    async listByJobId(jobId: string): Promise<GeneratedImage[]> {
-      const rows = await connection.selectRows<{ id: string }>(
-        "SELECT id FROM generated_images WHERE job_id = ?",
+    /** Returns how many images the job stored, including any that were deleted since. */
+    async getReceivedCount(jobId: string): Promise<number> {
+      const [row] = await connection.selectRows<{ receivedCount: number }>(
+        "SELECT received_count AS receivedCount FROM generation_jobs WHERE id = ?",
         [jobId],
       );
-      return queries.listByIds(rows.map((row) => row.id));
+      return row?.receivedCount ?? 0;
+    },
+
+    async listIdsByJobId(jobId: string): Promise<string[]> {
+      const rows = await connection.selectRows<{ id: string }>(
+        "SELECT id FROM generated_images WHERE job_id = ? ORDER BY rowid",
+        [jobId],
+      );
+      return rows.map((row) => row.id);
     },
 
     /** Also deletes each job that has no image left, because its record holds the prompt. */

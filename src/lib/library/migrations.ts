@@ -8,6 +8,7 @@ const MIGRATIONS = [
     prompt TEXT NOT NULL,
     aspect_ratio TEXT NOT NULL,
     count INTEGER NOT NULL,
+    received_count INTEGER NOT NULL DEFAULT 0,
     state TEXT NOT NULL,
     error_code TEXT,
     error_message TEXT,

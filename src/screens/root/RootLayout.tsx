@@ -7,6 +7,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ToastHost } from "../../components/feedback/ToastHost";
 import { colors } from "../../styles/theme";
+import { useJobAnnouncements } from "./useJobAnnouncements";
+import { useNotificationRouting } from "./useNotificationRouting";
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -15,6 +17,13 @@ const NAVIGATION_THEME = {
 
 /** Keeps the tabs below a screen that a link or a notification opens. */
 export const ROUTER_SETTINGS = { anchor: "(tabs)" };
+
+/** A leaf, so that a change of route does not re-render the whole layout. */
+function AppListeners() {
+  useNotificationRouting();
+  useJobAnnouncements();
+  return null;
+}
 
 export function RootLayout() {
   return (
@@ -26,6 +35,7 @@ export function RootLayout() {
             <Stack screenOptions={{ headerShown: false }} />
           </PortalProvider>
           <ToastHost />
+          <AppListeners />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
