@@ -23,6 +23,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 configure({ asyncUtilTimeout: 20_000 });
 
+afterEach(() => Date.now.mockRestore?.());
+
 // Loads every route here, so that a cold transform does not count against the first test's timeout.
 const { routeContext } = require("./routeContext");
 routeContext.keys().forEach(routeContext);
