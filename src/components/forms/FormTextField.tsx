@@ -22,9 +22,10 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange, onBlur } = field;
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
+      ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

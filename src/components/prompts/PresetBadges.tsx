@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { PromptPreset } from "../../lib/library/presetRepository";
 import { CONTROL_NAMES } from "../../lib/prompt/promptFields";
-import { capitalizeText } from "../../lib/prompt/text";
+import { capitalizeText } from "../../lib/text";
 import { Badge } from "../common/Badge";
 import { FIELD_COLORS } from "./fieldColors";
 

@@ -5,9 +5,9 @@ import type { ColorName } from "../../styles/theme";
 export const FIELD_COLORS: Record<keyof PromptFields, ColorName> = {
   subject: "text",
   style: "violet",
-  medium: "textBody",
+  medium: "peach",
   lighting: "primary",
-  mood: "rose",
+  mood: "orchid",
   framing: "sky",
   palette: "success",
   extra: "textBody",

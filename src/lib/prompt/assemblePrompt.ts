@@ -1,6 +1,6 @@
 import { MAX_PROMPT_LENGTH } from "../../../contract/limits";
+import { truncateText } from "../text";
 import { CONTROL_NAMES, CONTROL_NOUNS, type PromptFields } from "./promptFields";
-import { truncateText } from "./text";
 
 export const PART_SEPARATOR = ", ";
 /** Leaves at least half of the prompt to the description. */

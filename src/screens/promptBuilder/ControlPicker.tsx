@@ -8,7 +8,7 @@ import { Sheet } from "../../components/common/Sheet";
 import { Touchable } from "../../components/common/Touchable";
 import { FIELD_COLORS } from "../../components/prompts/fieldColors";
 import { CONTROL_NOUNS, type ControlName, type PromptFields } from "../../lib/prompt/promptFields";
-import { capitalizeText } from "../../lib/prompt/text";
+import { capitalizeText } from "../../lib/text";
 import { colors, radii, spacing } from "../../styles/theme";
 import { CustomValueField } from "./CustomValueField";
 import { OptionList } from "./OptionList";

@@ -9,7 +9,7 @@ import { AppImage } from "../../components/images/AppImage";
 import { SelectionRing } from "../../components/images/SelectionRing";
 import { CONTROL_OPTIONS, OPTION_DESCRIPTIONS } from "../../lib/prompt/controlOptions";
 import type { ControlName } from "../../lib/prompt/promptFields";
-import { capitalizeText } from "../../lib/prompt/text";
+import { capitalizeText } from "../../lib/text";
 import { styleArtwork } from "../../styles/artwork";
 import { paletteSwatches } from "../../styles/swatches";
 import { applyOpacity, colors, radii, spacing } from "../../styles/theme";

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import * as Clipboard from "expo-clipboard";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
@@ -10,7 +9,7 @@ import { ConfirmSheet } from "../../components/common/ConfirmSheet";
 import { RoundButton } from "../../components/common/RoundButton";
 import { Screen } from "../../components/common/Screen";
 import { Banner } from "../../components/feedback/Banner";
-import { showSuccessToast } from "../../components/feedback/toasts";
+import { copyPrompt } from "../../components/feedback/copyPrompt";
 import { ScreenHeader } from "../../components/navigation/ScreenHeader";
 import { useApp } from "../../hooks/useApp";
 import { useDraftForm } from "../../hooks/useDraftForm";
@@ -47,11 +46,6 @@ export function PromptBuilderScreen() {
     stores.promptDraft.setState({ fields: shuffleFields(fields) });
   }
 
-  async function copyPrompt() {
-    await Clipboard.setStringAsync(prompt.text);
-    showSuccessToast("Prompt copied");
-  }
-
   const shuffleButton = <RoundButton label="Shuffle" icon="dice-outline" onPress={shuffleDraft} />;
   const footer = (
     <>
@@ -62,7 +56,7 @@ export function PromptBuilderScreen() {
           icon="copy-outline"
           variant="secondary"
           layout="stacked"
-          onPress={handleSubmit(copyPrompt)}
+          onPress={handleSubmit(() => copyPrompt(prompt.text))}
         />
         <Button
           label="Save preset"

@@ -11,7 +11,7 @@ import { useApp } from "../../hooks/useApp";
 import { getErrorMessage } from "../../lib/errors";
 import type { PromptPreset } from "../../lib/library/presetRepository";
 import { MAX_PRESET_NAME_LENGTH, presetFormSchema } from "../../lib/prompt/promptFields";
-import { capitalizeText, truncateText } from "../../lib/prompt/text";
+import { capitalizeText, truncateText } from "../../lib/text";
 import { saveDraftAsPreset } from "../../store/promptDraft";
 import { spacing } from "../../styles/theme";
 

@@ -20,3 +20,11 @@ export function truncateText(text: string, maxLength: number): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+const MAX_ABBREVIATION_LENGTH = 28;
+
+/** Shortens a name that appears inside a sentence. */
+export function abbreviateText(text: string): string {
+  const prefix = truncateText(text, MAX_ABBREVIATION_LENGTH);
+  return prefix === text ? text : `${prefix.trimEnd()}…`;
+}

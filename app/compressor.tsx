@@ -1,0 +1,1 @@
+export { CompressorScreen as default } from "../src/screens/compressor/CompressorScreen";

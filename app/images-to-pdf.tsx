@@ -1,0 +1,1 @@
+export { ImagesToPdfScreen as default } from "../src/screens/imagesToPdf/ImagesToPdfScreen";

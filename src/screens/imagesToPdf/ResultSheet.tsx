@@ -1,0 +1,90 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "../../components/common/AppText";
+import { Button } from "../../components/common/Button";
+import { Sheet } from "../../components/common/Sheet";
+import { TextButton } from "../../components/common/TextButton";
+import { formatOutputSize } from "../../components/documents/DocumentSummary";
+import { describeTargetMiss } from "../../components/documents/targetMiss";
+import { Banner } from "../../components/feedback/Banner";
+import { CardStack } from "../../components/images/CardStack";
+import { useExportActions } from "../../hooks/useExportActions";
+import { useCompressDocuments } from "../../hooks/usePdfTools";
+import { formatCount } from "../../lib/format";
+import type { LibraryDocument } from "../../lib/library/documentRepository";
+import type { ConversionPage } from "../../store/conversionDraft";
+import { spacing } from "../../styles/theme";
+import { PagePreview } from "./PagePreview";
+
+const PREVIEW_HEIGHT_RATIO = 0.17;
+
+interface ResultSheetProps {
+  document: LibraryDocument;
+  pages: ConversionPage[];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ResultSheet({ document, pages, isOpen, onClose }: ResultSheetProps) {
+  const { shareDocuments, saveDocuments, openDocument } = useExportActions();
+  const compressDocuments = useCompressDocuments();
+  const missMessage = describeTargetMiss(document);
+
+  const previewEdge = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const bounds = { width: previewEdge, height: previewEdge };
+  const [center, left, right] = pages
+    .slice(0, 3)
+    .map((page) => <PagePreview key={page.id} page={page} bounds={bounds} />);
+
+  function compressDocument() {
+    onClose();
+    compressDocuments([document]);
+  }
+
+  const footer = (
+    <>
+      <Button label="Share" icon="share-outline" onPress={() => shareDocuments([document])} />
+      <View style={styles.row}>
+        <Button
+          label="Save to files"
+          icon="folder-outline"
+          variant="secondary"
+          onPress={() => saveDocuments([document])}
+          style={styles.rowButton}
+        />
+        <Button
+          label="Open"
+          icon="open-outline"
+          variant="secondary"
+          onPress={() => openDocument(document)}
+          style={styles.rowButton}
+        />
+      </View>
+      {!missMessage && (
+        <TextButton label="Too big? Compress it" icon="contract" onPress={compressDocument} />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title="Your PDF is ready" isOpen={isOpen} onClose={onClose} footer={footer}>
+      <View style={styles.summary}>
+        <CardStack cardWidth={previewEdge / Math.SQRT2} center={center} left={left} right={right} />
+        <AppText variant="label" isCentered numberOfLines={2} style={styles.fileName}>
+          {document.fileName}
+        </AppText>
+        <AppText variant="caption" color="textCaption" isCentered>
+          {`${formatCount(document.pageCount, "page")} · ${formatOutputSize(document)} · Saved in your Library`}
+        </AppText>
+      </View>
+      {missMessage && <Banner icon="warning-outline" message={missMessage} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: "center", gap: 2, paddingTop: spacing.small },
+  fileName: { marginTop: spacing.medium },
+  row: { flexDirection: "row", gap: spacing.small },
+  rowButton: { flex: 1, paddingHorizontal: 4 },
+});
