@@ -28,3 +28,8 @@ export function getLongEdgeAtDpi(pixelSize: Size, drawnSizePoints: Size, dpi: nu
   const scale = Math.min(1, (pointsPerPixel * dpi) / POINTS_PER_INCH);
   return Math.max(1, Math.round(getLongEdge(pixelSize) * scale));
 }
+
+/** Returns the long edge at which an image with the shape of `size` has `pixelCount` pixels. */
+export function getLongEdgeAtArea(size: Size, pixelCount: number): number {
+  return Math.floor(getLongEdge(size) * Math.sqrt(pixelCount / getArea(size)));
+}

@@ -1,7 +1,7 @@
 import type { PDFDict } from "pdf-lib/cjs";
 
 import type { Size } from "../../../services/imageCodec";
-import { getArea, getLongEdge, getLongEdgeAtDpi } from "../geometry";
+import { getLongEdgeAtArea, getLongEdgeAtDpi } from "../geometry";
 import type { EncodedJpeg } from "../images/encodeJpeg";
 import { createJpegDictionary, measureJpegObject } from "../images/imageObject";
 import { type ConversionOptions, type ImageQuality, MAX_CONVERSION_IMAGE_COUNT } from "../options";
@@ -33,7 +33,7 @@ function getMaxEdgePixels(size: Size, rotation: Rotation, options: ConversionOpt
   const { imageBox } = computePageLayout(size, rotation, options);
   return Math.min(
     getLongEdgeAtDpi(rotateSize(size, rotation), imageBox, dpi),
-    Math.floor(getLongEdge(size) * Math.sqrt(MAX_PAGE_PIXELS / getArea(size))),
+    getLongEdgeAtArea(size, MAX_PAGE_PIXELS),
     MAX_JPEG_EDGE_PIXELS,
   );
 }

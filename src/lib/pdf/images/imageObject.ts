@@ -1,6 +1,7 @@
 import { type PDFDict, PDFName, type PDFRef } from "pdf-lib/cjs";
 
-import { createDictionary, pdfObjects } from "../document/objects";
+import type { Size } from "../../../services/imageCodec";
+import { createDictionary, pdfObjects, updateDictionary } from "../document/objects";
 import { measureStream, type PdfWriter } from "../document/pdfWriter";
 import { readFile } from "../task/files";
 import type { PdfTask } from "../task/task";
@@ -17,14 +18,26 @@ const INVERTED_CMYK_DECODE = [1, 0, 1, 0, 1, 0, 1, 0];
 /** The profile's stream syntax, its cross-reference entry and the reference to it. */
 const PROFILE_OVERHEAD_BYTES = 120;
 
+/** Returns the entries of 8-bit samples of `size`, and deletes those of an earlier encoding. */
+export function describeNewPixels({ width, height }: Size) {
+  return {
+    Width: width,
+    Height: height,
+    BitsPerComponent: 8,
+    DecodeParms: undefined,
+    DL: undefined,
+  };
+}
+
 /** Describes `jpeg` by its own header: the codec chooses the number of components. */
-export function createJpegDictionary({ header }: EncodedJpeg): PDFDict {
-  return createDictionary({
+export function createJpegDictionary(
+  { header }: EncodedJpeg,
+  base = createDictionary({}),
+): PDFDict {
+  return updateDictionary(base, {
     Type: "XObject",
     Subtype: "Image",
-    Width: header.size.width,
-    Height: header.size.height,
-    BitsPerComponent: 8,
+    ...describeNewPixels(header.size),
     ColorSpace: DEVICE_COLOR_SPACES[header.componentCount],
     Decode: header.componentCount === 4 ? INVERTED_CMYK_DECODE : undefined,
     Filter: "DCTDecode",

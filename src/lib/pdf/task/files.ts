@@ -1,4 +1,10 @@
-import { type ByteSource, type Chunks, concatenateChunks, limitChunks } from "../bytes/byteSource";
+import {
+  type ByteSource,
+  type Chunks,
+  concatenateChunks,
+  limitChunks,
+  readChunks,
+} from "../bytes/byteSource";
 import { MAX_DECODED_STREAM_BYTES } from "../limits";
 import type { PdfTask } from "./task";
 
@@ -11,6 +17,15 @@ export async function readFile<Result>(
   const reader = task.fileSystem.openReader(uri);
   try {
     return await action(reader);
+  } finally {
+    reader.close();
+  }
+}
+
+export function* readFileChunks(task: PdfTask, uri: string): Chunks {
+  const reader = task.fileSystem.openReader(uri);
+  try {
+    yield* readChunks(reader);
   } finally {
     reader.close();
   }
