@@ -27,12 +27,11 @@ export function listFeedImages(apiOrigin: string, galleryItems: GalleryItem[], p
   const resolveUrls = (urls: string[], variant: ImageVariant) =>
     urls.flatMap((url) => resolveFeedImage(apiOrigin, url, variant) ?? []);
   const galleryUrls = galleryItems.map((item) => item.imageUrl);
-  const coverUrls = posts.map((post) => post.coverUrl);
-  const bodyUrls = posts.flatMap((post) => listBodyImageUrls(post.bodyHtml));
+  const postUrls = posts.flatMap((post) => [post.coverUrl, ...listBodyImageUrls(post.bodyHtml)]);
 
   const prefetched = [
-    ...resolveUrls([...coverUrls, ...galleryUrls], "thumbnail"),
-    ...resolveUrls([...bodyUrls, ...coverUrls], "full"),
+    ...resolveUrls([...postUrls, ...galleryUrls], "thumbnail"),
+    ...resolveUrls(postUrls, "full"),
   ];
   return { prefetched, retained: [...prefetched, ...resolveUrls(galleryUrls, "full")] };
 }

@@ -1,0 +1,1 @@
+export { GalleryDetailScreen as default } from "../../src/screens/explore/gallery/GalleryDetailScreen";

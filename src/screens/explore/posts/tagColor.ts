@@ -1,0 +1,5 @@
+import type { ColorName } from "../../../styles/theme";
+
+export function getTagColor(tag: string): ColorName {
+  return tag === "Tech Club" ? "rose" : "sky";
+}
