@@ -41,6 +41,8 @@ export async function requestImages(
     },
     responseSchema: imageResponseSchema,
     maxResponseBytes: count * MAX_RESPONSE_BYTES_PER_IMAGE,
+    // Every field that is read is ASCII, and Latin-1 decodes several times faster than UTF-8.
+    responseEncoding: "latin1",
     signal,
   });
 

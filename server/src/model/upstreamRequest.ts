@@ -13,6 +13,8 @@ type UpstreamRequest<Body> = {
   body: object;
   responseSchema: z.ZodType<Body>;
   maxResponseBytes?: number;
+  /** Default: UTF-8. */
+  responseEncoding?: "latin1";
   signal: AbortSignal;
 };
 
@@ -26,6 +28,7 @@ export async function postToModel<Body>(
     .post<unknown>(config.MODEL_BASE_URL + path, request.body, {
       headers: { authorization: `Bearer ${config.MODEL_API_KEY}` },
       maxContentLength: request.maxResponseBytes ?? DEFAULT_MAX_RESPONSE_BYTES,
+      responseEncoding: request.responseEncoding,
       maxRedirects: 0,
       validateStatus: null,
       signal,

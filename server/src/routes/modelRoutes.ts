@@ -1,7 +1,13 @@
+import { Readable } from "node:stream";
+
 import type { FastifyInstance, FastifyReply } from "fastify";
 import type { z } from "zod";
 
-import { enhanceBodySchema, generateRequestSchema } from "../../../contract/schemas";
+import {
+  enhanceBodySchema,
+  generateRequestSchema,
+  type ImagePayload,
+} from "../../../contract/schemas";
 import { ApiError } from "../apiError";
 import type { RateLimiter } from "../limits/rateLimiter";
 import type { ModelClient } from "../model/modelClient";
@@ -23,8 +29,8 @@ export function registerModelRoutes(server: FastifyInstance, options: ModelRoute
     const durationMs = Math.round(reply.elapsedTime);
     const counts = { requestedCount: body.count, imageCount: images.length };
     request.log.info({ ...counts, durationMs }, "generated images");
-    void reply.header("cache-control", "no-store");
-    return { images };
+    void reply.header("cache-control", "no-store").type("application/json");
+    return Readable.from(serializeImages(images));
   });
 
   server.post("/enhance", async (request, reply) => {
@@ -45,6 +51,18 @@ export function createDisconnectSignal(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
   reply.raw.once("close", () => controller.abort());
   return controller.signal;
+}
+
+/** Yields the JSON of `{ images }`. `JSON.stringify` would scan megabytes of base64 for escapes. */
+function* serializeImages(images: ImagePayload[]): Generator<string | Buffer> {
+  yield '{"images":[';
+  for (const [index, { base64, mimeType, width, height }] of images.entries()) {
+    const separator = index === 0 ? "" : ",";
+    yield `${separator}{"mimeType":"${mimeType}","width":${width},"height":${height},"base64":"`;
+    yield Buffer.from(base64, "latin1");
+    yield '"}';
+  }
+  yield "]}";
 }
 
 function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {

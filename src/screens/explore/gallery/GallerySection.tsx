@@ -31,7 +31,7 @@ export function GallerySection() {
           icon: "images-outline",
           color: "violet",
           title: "No inspiration yet",
-          message: "New images and their prompts will appear here.",
+          message: "New images and their prompts will appear here when they are published.",
         }}
       />
     );

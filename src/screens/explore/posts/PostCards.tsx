@@ -12,7 +12,7 @@ import { FeedImage } from "../FeedImage";
 import { getTagColor } from "./tagColor";
 
 /** Keeps the tag at 4.5:1 contrast over a white cover, at any text size. */
-const FEATURED_TEXT_BACKGROUND_OPACITY = 0.78;
+const FEATURED_TEXT_BACKGROUND_OPACITY = 0.85;
 const SKELETON_TITLE_WIDTHS = ["92%", "70%", "84%", "76%"] as const;
 
 function getLinkProps({ id, title, tag, publishedAt }: Post) {

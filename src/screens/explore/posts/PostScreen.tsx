@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", left: 0, right: 0, bottom: 0, height: "60%" },
   article: {
     gap: spacing.large,
-    marginTop: -spacing.section,
+    marginTop: -spacing.large,
     paddingHorizontal: 20,
     paddingBottom: spacing.screen,
   },

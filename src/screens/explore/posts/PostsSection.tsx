@@ -19,7 +19,7 @@ export function PostsSection() {
           icon: "newspaper-outline",
           color: "rose",
           title: "No posts yet",
-          message: "Guides, ideas and updates will appear here.",
+          message: "Guides, ideas and updates will appear here when they are published.",
         }}
       />
     );
