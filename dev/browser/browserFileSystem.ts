@@ -34,9 +34,10 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
     return bytes;
   }
 
-  function writeFile(uri: string, bytes: Bytes): void {
+  /** The file is readable at once. The promise resolves when it would survive a reload. */
+  async function writeFile(uri: string, bytes: Bytes): Promise<void> {
     files.set(uri, bytes);
-    if (uri.startsWith("documents/")) void set(uri, bytes, store);
+    if (uri.startsWith("documents/")) await set(uri, bytes, store);
   }
 
   function deleteFile(uri: string): void {
@@ -88,7 +89,7 @@ export async function createBrowserFileSystem(): Promise<BrowserFileSystem> {
     writeBase64: (uri, base64) => writeFile(uri, Uint8Array.fromBase64(base64)),
     async copyFile(sourceUri, destinationUri) {
       if (files.has(destinationUri)) throw new Error(`${destinationUri} already exists`);
-      writeFile(destinationUri, readFile(sourceUri));
+      await writeFile(destinationUri, readFile(sourceUri));
     },
     async moveFile(sourceUri, destinationUri) {
       await fileSystem.copyFile(sourceUri, destinationUri);

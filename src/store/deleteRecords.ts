@@ -1,4 +1,5 @@
 import type { AppRuntime } from "./appRuntime";
+import { removeDeletedRecordsFromDrafts } from "./draftCleanup";
 
 /** Deletes Library records with their files, and everything elsewhere that refers to them. */
 export async function deleteRecords(
@@ -8,5 +9,6 @@ export async function deleteRecords(
 ) {
   await app.library[kind].deleteRecords(ids);
   if (kind === "presets") return;
+  await removeDeletedRecordsFromDrafts(app, ids);
   await app.services.imageCodec.clearCache();
 }

@@ -55,6 +55,8 @@ export const fonts = {
   bold: "PretendardStd-Bold",
 };
 
+export const monospaceFonts = { ios: "Menlo", default: "monospace" };
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.8 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

@@ -1,12 +1,9 @@
-import { notifyManager } from "@tanstack/react-query";
-import { act, cleanup, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { cleanup, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { AppRoot } from "../../src/AppRoot";
 import { createAppRuntime } from "../../src/store/appRuntime";
 import { routeContext } from "./routeContext";
 import { createTestServices } from "./testServices";
-
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 let currentApp = null;
 

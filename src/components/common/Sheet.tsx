@@ -6,7 +6,7 @@ import BottomSheet, {
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, useEffect, useRef, useState } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
@@ -77,7 +77,13 @@ function SheetOverlay({ isOpen, onClose, title, footer, hasList, children }: She
   }, [isOpen]);
 
   return (
-    <View aria-modal aria-hidden={!isOpen} style={isOpen ? styles.overlay : styles.closingOverlay}>
+    <View
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      style={isOpen ? styles.overlay : styles.closingOverlay}
+    >
+      {/* The library skips `onClose` when a drag ends exactly at the closed position. */}
+      <Pressable aria-hidden accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
       <BottomSheet
         ref={sheetRef}
         // When accessible, the sheet is one element and iOS hides its controls from VoiceOver.

@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 
 import { AdSlot } from "./AdSlot";
+import { JobRows } from "./JobRows";
 import { TabBar } from "./TabBar";
 
 export function TabsLayout() {
@@ -9,12 +10,11 @@ export function TabsLayout() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
+          <JobRows />
           <AdSlot />
           <TabBar {...props} />
         </>
       )}
-    >
-      <Tabs.Screen name="index" />
-    </Tabs>
+    />
   );
 }

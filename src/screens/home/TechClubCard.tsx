@@ -4,10 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/common/AppText";
 import { Icon, IconTile } from "../../components/common/Icon";
 import { Touchable } from "../../components/common/Touchable";
+import { useCachedPosts } from "../../hooks/useFeed";
 import { radii, spacing } from "../../styles/theme";
 import { CardGradient } from "./CardGradient";
 
 export function TechClubCard() {
+  const [latestPost] = useCachedPosts();
+
   return (
     <Touchable
       label="Tech Club"
@@ -19,7 +22,7 @@ export function TechClubCard() {
       <View style={styles.text}>
         <AppText variant="label">Tech Club</AppText>
         <AppText variant="caption" color="textCaption" numberOfLines={1}>
-          Guides, ideas and updates
+          {latestPost ? `Latest: ${latestPost.title}` : "Guides, ideas and updates"}
         </AppText>
       </View>
       <Icon name="chevron-forward" color="textCaption" />

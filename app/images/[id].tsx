@@ -1,0 +1,1 @@
+export { ImageViewerScreen as default } from "../../src/screens/imageViewer/ImageViewerScreen";
