@@ -3,6 +3,8 @@ import { QueryClient } from "@tanstack/react-query";
 import { createJobRunner, type JobRunner } from "../lib/jobs/jobRunner";
 import { createLibrary, type Library } from "../lib/library/library";
 import type { Services } from "../services/types";
+import { watchJobsInBackground } from "./backgroundJobs";
+import { watchForNewPosts } from "./newPosts";
 import { createStores, type Stores } from "./stores";
 
 /** The services and the state built on them. It outlives every screen, and so do its jobs. */
@@ -31,7 +33,10 @@ export function createAppRuntime(services: Services): AppRuntime {
   queryClient.setQueryDefaults([LIBRARY_QUERY_KEY], { staleTime: Infinity });
   library.connection.subscribeToCommits(() => void refreshLibraryQueries(queryClient));
 
-  return { services, library, stores, jobRunner, queryClient };
+  const app = { services, library, stores, jobRunner, queryClient };
+  watchJobsInBackground(app);
+  watchForNewPosts(app);
+  return app;
 }
 
 async function refreshLibraryQueries(queryClient: QueryClient): Promise<void> {
