@@ -1,26 +1,37 @@
-import { useEffect, useEffectEvent } from "react";
-import { type FieldValues, useForm, type UseFormProps } from "react-hook-form";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { type DefaultValues, type FieldValues, useForm, type UseFormProps } from "react-hook-form";
 
-/** A form that shows a draft's `options.values` and passes each edit to `onEdit`. */
+/** A form that passes each edit to `onEdit`, and resets when `draftValues` change in another way. */
 export function useDraftForm<Values extends FieldValues, Output>(
-  options: UseFormProps<Values, unknown, Output>,
+  draftValues: Values & DefaultValues<Values>,
   onEdit: (values: Values) => void,
+  options: UseFormProps<Values, unknown, Output>,
 ) {
-  const form = useForm({ ...options, resetOptions: { keepErrors: true, keepIsSubmitted: true } });
+  const form = useForm({ ...options, defaultValues: draftValues });
+  const { subscribe, reset } = form;
+  const shownValuesRef = useRef<Values>(draftValues);
   const handleEdit = useEffectEvent(onEdit);
-  const { subscribe } = form;
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback({ type, values }) {
+          if (type !== "change") return;
           // The form mutates `values`, so the draft needs a copy.
-          if (type === "change") handleEdit({ ...values });
+          shownValuesRef.current = { ...values };
+          handleEdit(shownValuesRef.current);
         },
       }),
     [subscribe],
   );
+
+  // The `values` option would also reset after each edit, which discards that edit's validation.
+  useEffect(() => {
+    if (draftValues === shownValuesRef.current) return;
+    shownValuesRef.current = draftValues;
+    reset(draftValues);
+  }, [draftValues, reset]);
 
   return form;
 }

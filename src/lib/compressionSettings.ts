@@ -3,7 +3,7 @@ import { z } from "zod";
 import { formatBytes } from "./format";
 import type { CompressionGoal, CompressionPreset } from "./pdf/options";
 import { type TargetSizeInput, targetSizeSchema } from "./targetSize";
-import { abbreviateText } from "./text";
+import { abbreviateName } from "./text";
 
 export interface CompressionSettings {
   mode: "target" | "preset";
@@ -27,9 +27,11 @@ export function parseCompressionGoal(
   const [smallestFile] = [...files].sort((first, second) => first.sizeBytes - second.sizeBytes);
   if (!smallestFile || targetBytes < smallestFile.sizeBytes) return { goal: { targetBytes } };
 
-  const sizeText = formatBytes(smallestFile.sizeBytes, Math.floor);
+  // Rounding up would ask for a size below 2.5 MB when 2.49 MB was just refused.
+  const isTargetNearSize = formatBytes(targetBytes) === formatBytes(smallestFile.sizeBytes);
+  const sizeText = formatBytes(smallestFile.sizeBytes, isTargetNearSize ? Math.floor : Math.round);
   return {
     goal: null,
-    errorMessage: `Choose a size below ${sizeText}, the size of ${abbreviateText(smallestFile.name)}`,
+    errorMessage: `Choose a size below ${sizeText}, the size of ${abbreviateName(smallestFile.name)}`,
   };
 }

@@ -21,10 +21,14 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-const MAX_ABBREVIATION_LENGTH = 28;
+const MAX_NAME_GRAPHEME_COUNT = 30;
+const NAME_SUFFIX_GRAPHEME_COUNT = 10;
 
-/** Shortens a name that appears inside a sentence. */
-export function abbreviateText(text: string): string {
-  const prefix = truncateText(text, MAX_ABBREVIATION_LENGTH);
-  return prefix === text ? text : `${prefix.trimEnd()}…`;
+/** Shortens a file name for use in a sentence. Keeps the end, where similar names differ. */
+export function abbreviateName(name: string): string {
+  const graphemes = name.match(GRAPHEME_PATTERN) ?? [];
+  if (graphemes.length <= MAX_NAME_GRAPHEME_COUNT) return name;
+
+  const prefix = graphemes.slice(0, MAX_NAME_GRAPHEME_COUNT - NAME_SUFFIX_GRAPHEME_COUNT - 1);
+  return [...prefix, "…", ...graphemes.slice(-NAME_SUFFIX_GRAPHEME_COUNT)].join("");
 }

@@ -3,18 +3,24 @@ import { removeRows } from "./compressionDraft";
 import { removePages } from "./conversionDraft";
 
 /** Removes the pages and rows that use, or produced, a deleted image or document. */
-export function removeDeletedRecordsFromDrafts(app: AppRuntime, recordIds: string[]): void {
+export async function removeDeletedRecordsFromDrafts(
+  app: AppRuntime,
+  recordIds: string[],
+): Promise<void> {
   const deletedIds = new Set<string | null>(recordIds);
 
   const { inputs: pages, jobId } = app.stores.conversionDraft.getState();
   const obsoletePages = pages.filter(
     (page) => deletedIds.has(page.recordId) || deletedIds.has(jobId),
   );
-  if (obsoletePages.length > 0) void removePages(app, obsoletePages);
 
   const rows = app.stores.compressionDraft.getState().inputs;
   const obsoleteRows = rows.filter(
     (row) => deletedIds.has(row.recordId) || deletedIds.has(row.jobId),
   );
-  if (obsoleteRows.length > 0) void removeRows(app, obsoleteRows);
+
+  await Promise.all([
+    obsoletePages.length > 0 && removePages(app, obsoletePages),
+    obsoleteRows.length > 0 && removeRows(app, obsoleteRows),
+  ]);
 }

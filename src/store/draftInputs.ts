@@ -74,12 +74,13 @@ export async function removeInputs<Input extends DraftInput>(
 ): Promise<void> {
   const removedIds = new Set(removedInputs.map((input) => input.id));
   const { inputs } = store.getState();
+  const paths = listInputPaths(inputs.filter((input) => removedIds.has(input.id)));
   store.setState({ inputs: inputs.filter((input) => !removedIds.has(input.id)) });
+
   await jobRunner.cancelJobs(jobIds);
-  deleteInputFiles(
-    services.fileSystem,
-    listInputPaths(inputs.filter((input) => removedIds.has(input.id))),
-  );
+  deleteInputFiles(services.fileSystem, paths);
+  // Decoding a thumbnail leaves a copy of the image in the codec's cache.
+  await services.imageCodec.clearCache();
 }
 
 interface InputLoader<Input extends DraftInput> {

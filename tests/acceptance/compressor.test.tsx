@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { findButton, pauseDecoding, renderWithPdfs } from "../support/pdfTools";
 import { createScanPdf } from "../support/sampleFiles";
 
@@ -11,10 +12,10 @@ beforeAll(async () => {
 });
 
 test("each PDF shows its own progress while the batch runs in order", async () => {
-  const { services, user } = await renderWithPdfs(scans);
+  const { services } = await renderWithPdfs(scans);
   const resumeDecoding = pauseDecoding(services);
 
-  await user.press(await findButton("Start"));
+  await pressButton("Start");
 
   await waitFor(() =>
     expect(
@@ -28,10 +29,10 @@ test("each PDF shows its own progress while the batch runs in order", async () =
 });
 
 test("compresses two 5 MB PDFs to a 1 MB target", async () => {
-  const { app, services, user } = await renderWithPdfs(scans);
-  await user.press(screen.getByRole("radio", { name: "1 MB" }));
+  const { app, services } = await renderWithPdfs(scans);
+  await pressControl("radio", "1 MB");
 
-  await user.press(await findButton("Start"));
+  await pressButton("Start");
 
   await findButton("Share all");
   expect(screen.getAllByText(/^Done · [45](\.\d)? MB → \d+ KB$/)).toHaveLength(2);
@@ -44,9 +45,9 @@ test("compresses two 5 MB PDFs to a 1 MB target", async () => {
 });
 
 test("a target larger than the original disables Start and names the file", async () => {
-  const { user } = await renderWithPdfs([scans[0]]);
+  await renderWithPdfs([scans[0]]);
 
-  await user.paste(screen.getByLabelText("Each file at most"), "6");
+  await userEvent.paste(screen.getByLabelText("Each file at most"), "6");
 
   expect(await findButton("Start")).toBeDisabled();
   expect(

@@ -1,21 +1,22 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { createColorImages, findButton, readPdfPages, renderWithImages } from "../support/pdfTools";
 import { renderApp } from "../support/renderApp";
 
 test("exports reordered images as A4 landscape pages in the new order", async () => {
-  const { services, user } = await renderWithImages(await createColorImages());
+  const { services } = await renderWithImages(await createColorImages());
   fireEvent(await findButton("Page 3, blue.png"), "accessibilityAction", {
     nativeEvent: { actionName: "Move to start" },
   });
-  await user.press(await findButton("PDF options"));
-  await user.press(screen.getByRole("radio", { name: "A4" }));
-  await user.press(screen.getByRole("radio", { name: "Landscape" }));
-  await user.press(await findButton("Done"));
+  await pressButton("PDF options");
+  await pressControl("radio", "A4");
+  await pressControl("radio", "Landscape");
+  await pressButton("Done");
 
-  await user.press(await findButton("Export PDF"));
-  await user.press(await findButton("Open"));
+  await pressButton("Export PDF");
+  await pressButton("Open");
 
   await waitFor(() => expect(services.fileExporter.openFile).toHaveBeenCalled());
   const [openedFile] = services.fileExporter.openFile.mock.lastCall;
@@ -33,13 +34,13 @@ test.each([
   "a denied permission for %s shows an explanation with a Settings button",
   async (source, title) => {
     const openSettings = jest.spyOn(Linking, "openSettings").mockClear();
-    const { services, user } = await renderApp({ route: "/images-to-pdf" });
+    const { services } = await renderApp({ route: "/images-to-pdf" });
     services.imagePicker.requestPermission.mockResolvedValue(false);
 
-    await user.press(await findButton(source));
+    await pressButton(source);
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
-    await user.press(await findButton("Settings"));
+    await pressButton("Settings");
     expect(openSettings).toHaveBeenCalledTimes(1);
   },
 );

@@ -1,15 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 
 test("Use in generator fills the generator with the assembled prompt", async () => {
-  const { user } = await renderApp({ route: "/prompt-builder" });
-  await user.type(screen.getByLabelText("Subject"), "cat");
-  await user.press(screen.getByRole("button", { name: "Style: Any" }));
-  await user.press(screen.getByRole("radio", { name: "Watercolor" }));
-  await user.type(await screen.findByLabelText("Negative terms"), "text");
+  await renderApp({ route: "/prompt-builder" });
+  await userEvent.type(screen.getByLabelText("Subject"), "cat");
+  await pressButton("Style: Any");
+  await pressControl("radio", "Watercolor");
+  await userEvent.type(await screen.findByLabelText("Negative terms"), "text");
 
-  await user.press(screen.getByRole("button", { name: "Use in generator" }));
+  await pressButton("Use in generator");
 
   expect(await screen.findByLabelText("Prompt")).toHaveDisplayValue(
     "cat, watercolor style, avoid: text",

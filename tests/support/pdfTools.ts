@@ -1,24 +1,17 @@
 import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { PDFDict, PDFDocument, PDFName } from "pdf-lib/cjs";
 import sharp from "sharp";
 
+import { pressButton } from "./interactions";
 import { renderApp } from "./renderApp";
 import { createSolidImage, writePickedFiles } from "./sampleFiles";
 
 const CHANNEL_COLORS = ["red", "green", "blue"];
 
 export const findButton = (name) => screen.findByRole("button", { name });
-
-/** Presses a job's Cancel button, which ignores a press that directly follows the start. */
-export function pressAfterDoubleTapInterval(button) {
-  const laterMs = Date.now() + 1000;
-  const clock = jest.spyOn(Date, "now").mockReturnValue(laterMs);
-  fireEvent.press(button);
-  clock.mockRestore();
-}
 
 /** Returns red.png, green.png and blue.png. */
 export function createColorImages() {
@@ -30,9 +23,9 @@ export function createColorImages() {
 /** Opens Images to PDF and picks `samples`. */
 export async function renderWithImages(samples) {
   const result = await renderApp({ route: "/images-to-pdf" });
-  const { services, user } = result;
+  const { services } = result;
   services.imagePicker.pickPhotos.mockResolvedValueOnce(writePickedFiles(services, samples));
-  await user.press(await findButton("Choose photos"));
+  await pressButton("Choose photos");
   await findButton("Export PDF");
   await waitFor(() => expect(screen.queryByText(/^Adding/)).not.toBeOnTheScreen());
   return result;
@@ -41,9 +34,9 @@ export async function renderWithImages(samples) {
 /** Opens the compressor and picks `samples`. */
 export async function renderWithPdfs(samples) {
   const result = await renderApp({ route: "/compressor" });
-  const { services, user } = result;
+  const { services } = result;
   services.documentPicker.pickPdfs.mockResolvedValueOnce(writePickedFiles(services, samples));
-  await user.press(await findButton("Choose PDFs"));
+  await pressButton("Choose PDFs");
   await findButton("Start");
   await waitFor(() => expect(screen.queryAllByText("Reading…").length).toBe(0));
   return result;

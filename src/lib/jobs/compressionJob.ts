@@ -40,7 +40,7 @@ export function createCompressionJob(
     async execute(context) {
       const inputUri = fileSystem.getDocumentUri(file.path);
       const result = await compressPdf(services, context, { inputUri, goal, canBreakSignature });
-      return storePdfOutput(fileSystem, context, {
+      return storePdfOutput(services, context, {
         ...result,
         jobId,
         thumbnailPath: file.thumbnailPath,

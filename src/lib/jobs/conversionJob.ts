@@ -50,10 +50,11 @@ export function createConversionJob(
           options,
           targetBytes,
         });
-        return await storePdfOutput(fileSystem, context, {
+        return await storePdfOutput(services, context, {
           ...result,
           jobId,
           thumbnailPath,
+          thumbnailRotation: pages[0]?.rotation,
           comparison: null,
         });
       } catch (error) {

@@ -32,9 +32,7 @@ export function SavingsTotal({ documents, isRunning }: SavingsTotalProps) {
   return (
     <>
       <View accessible style={styles.savings}>
-        <AppText variant="display" isTabular>
-          {formatBytes(savedBytes)}
-        </AppText>
+        <AppText variant="display">{formatBytes(savedBytes)}</AppText>
         <AppText color="textCaption">{isRunning ? "saved so far" : "saved"}</AppText>
       </View>
       {!isRunning && (

@@ -15,7 +15,7 @@ import { useExportActions } from "../../hooks/useExportActions";
 import { useRecordsByIds } from "../../hooks/useLibraryQueries";
 import { formatBytes } from "../../lib/format";
 import type { LibraryDocument } from "../../lib/library/documentRepository";
-import { abbreviateText } from "../../lib/text";
+import { abbreviateName } from "../../lib/text";
 import { radii, spacing } from "../../styles/theme";
 import { ComparisonSlider } from "./ComparisonSlider";
 
@@ -74,7 +74,7 @@ function Comparison({ document }: { document: LibraryDocument | undefined }) {
           afterUri={fileSystem.getDocumentUri(document.afterImagePath)}
         />
         <AppText variant="caption" color="textCaption" isCentered>
-          {`The largest changed picture in ${abbreviateText(document.sourceName)}.\nDrag to compare, pinch to zoom.`}
+          {`The largest changed picture in ${abbreviateName(document.sourceName)}.\nDrag to compare, pinch to zoom.`}
         </AppText>
       </View>
       <BottomBar>

@@ -43,7 +43,8 @@ export function ComparisonDivider({ percent, frameWidth }: ComparisonDividerProp
     <GestureDetector gesture={dragGesture}>
       <Animated.View
         accessible
-        role="slider"
+        // iOS derives no trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Share of the original shown"
         aria-valuemin={0}
         aria-valuemax={100}

@@ -25,6 +25,8 @@ export function ComparisonSlider({ beforeUri, afterUri }: ComparisonSliderProps)
   const [frameSize, handleLayout] = useLayoutSize();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const imageSize = aspectRatio ? fitContainer(aspectRatio, frameSize) : frameSize;
+  // The frame fits a portrait image. A landscape one gets a square, which leaves room to zoom.
+  const maxHeight = aspectRatio ? frameSize.width / Math.min(aspectRatio, 1) : undefined;
 
   const dividerPercent = useSharedValue(INITIAL_DIVIDER_PERCENT);
   const {
@@ -48,7 +50,7 @@ export function ComparisonSlider({ beforeUri, afterUri }: ComparisonSliderProps)
     style: styles.layer,
   } as const;
   return (
-    <View onLayout={handleLayout} style={styles.frame}>
+    <View onLayout={handleLayout} style={[styles.frame, { maxHeight }]}>
       <ResumableZoom maxScale={MAX_ZOOM_SCALE} extendGestures onUpdate={onUpdate}>
         <View style={imageSize}>
           <AppImage

@@ -44,6 +44,7 @@ function ActiveFile({ row }: { row: CompressionRow }) {
 
   function getDetails() {
     if (isWaiting) return `Waiting · ${formatBytes(row.file?.sizeBytes ?? 0)}`;
+    if (percent === 100) return "Finishing";
     return page ? `Compressing · page ${page.number} of ${page.count}` : "Compressing";
   }
 

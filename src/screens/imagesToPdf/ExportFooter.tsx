@@ -19,6 +19,7 @@ import { hasFile } from "../../store/draftInputs";
 import { ExportPanel } from "./ExportPanel";
 import { OptionsForm } from "./OptionsForm";
 import { ResultSheet } from "./ResultSheet";
+import { SizeLimitField } from "./SizeLimitField";
 
 /** The options, the main button and the result of an export. */
 export function ExportFooter() {
@@ -32,8 +33,9 @@ export function ExportFooter() {
   const openOptions = () => setIsOptionsOpen(true);
   const closeOptions = () => setIsOptionsOpen(false);
   const { control, handleSubmit } = useDraftForm(
-    { values: settings, resolver: zodResolver(conversionSettingsSchema), mode: "onChange" },
+    settings,
     (values) => setConversionSettings(app.stores, values),
+    { resolver: zodResolver(conversionSettingsSchema), mode: "onChange", shouldFocusError: false },
   );
 
   function renderActions() {
@@ -75,7 +77,12 @@ export function ExportFooter() {
         title="PDF options"
         isOpen={isOptionsOpen}
         onClose={closeOptions}
-        footer={<Button label="Done" onPress={handleSubmit(closeOptions)} />}
+        footer={
+          <>
+            <SizeLimitField control={control} />
+            <Button label="Done" onPress={handleSubmit(closeOptions)} />
+          </>
+        }
       >
         <OptionsForm control={control} />
       </Sheet>

@@ -10,7 +10,7 @@ import { useApp } from "../../hooks/useApp";
 import { useJobField } from "../../hooks/useJobField";
 import { isActiveState } from "../../lib/jobs/jobStates";
 import { removePdfExtension } from "../../lib/library/fileName";
-import { abbreviateText } from "../../lib/text";
+import { abbreviateName } from "../../lib/text";
 import { startConversion } from "../../store/conversionActions";
 import { type ConversionPage, removePages } from "../../store/conversionDraft";
 import { sizes, spacing } from "../../styles/theme";
@@ -71,7 +71,7 @@ function FailedPagesBanner({ pages }: { pages: ConversionPage[] }) {
   const [firstPage] = pages;
   if (!firstPage) return null;
 
-  const name = `“${abbreviateText(firstPage.name)}”`;
+  const name = `“${abbreviateName(firstPage.name)}”`;
   const subject = pages.length === 1 ? name : `${name} and ${pages.length - 1} more`;
   const isStorageFull = firstPage.errorCode === "storage_full";
   return (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ConfirmSheet } from "../../components/common/ConfirmSheet";
@@ -71,12 +71,9 @@ export function ImagesToPdfScreen() {
         maxCount={remainingCount}
         limitMessage={PAGE_LIMIT_MESSAGE}
         renderRecord={(image, isSelected, onToggle) => (
-          <ImageTile
-            image={image}
-            isSelected={isSelected}
-            onPress={onToggle}
-            style={styles.libraryTile}
-          />
+          <View style={styles.libraryTile}>
+            <ImageTile image={image} isSelected={isSelected} onPress={onToggle} />
+          </View>
         )}
         onAdd={(images) => addPagesWithinLimit(app, images.map(getImageSource))}
       />

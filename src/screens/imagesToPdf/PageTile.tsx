@@ -37,6 +37,7 @@ export function PageTile({ page, index, bounds, isLocked, onPress }: PageTilePro
     transform: [{ rotate: `${dragProgress.get() * DRAG_TILT_DEGREES}deg` }],
   }));
   const outlineStyle = useAnimatedStyle(() => ({ opacity: dragProgress.get() }));
+  const footerStyle = useAnimatedStyle(() => ({ opacity: 1 - dragProgress.get() }));
 
   return (
     <Animated.View style={[styles.tile, tiltStyle]}>
@@ -57,7 +58,7 @@ export function PageTile({ page, index, bounds, isLocked, onPress }: PageTilePro
           <Animated.View style={[styles.dragOutline, outlineStyle]} />
         </PagePreview>
       </Touchable>
-      <View style={styles.footer}>
+      <Animated.View style={[styles.footer, footerStyle]}>
         <AppText variant="control" color={page.errorCode ? "danger" : "textBody"} isTabular>
           {pageNumber}
         </AppText>
@@ -70,7 +71,7 @@ export function PageTile({ page, index, bounds, isLocked, onPress }: PageTilePro
             <Icon name="refresh" size={18} color="textCaption" />
           </Touchable>
         )}
-      </View>
+      </Animated.View>
       {!isLocked && (
         <Touchable
           label={`Remove page ${pageNumber}`}

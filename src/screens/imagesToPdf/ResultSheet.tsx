@@ -16,7 +16,8 @@ import type { ConversionPage } from "../../store/conversionDraft";
 import { spacing } from "../../styles/theme";
 import { PagePreview } from "./PagePreview";
 
-const PREVIEW_HEIGHT_RATIO = 0.17;
+const PREVIEW_HEIGHT_RATIO = 0.16;
+const MAX_PREVIEW_ASPECT_RATIO = 16 / 9;
 
 interface ResultSheetProps {
   document: LibraryDocument;
@@ -29,12 +30,6 @@ export function ResultSheet({ document, pages, isOpen, onClose }: ResultSheetPro
   const { shareDocuments, saveDocuments, openDocument } = useExportActions();
   const compressDocuments = useCompressDocuments();
   const missMessage = describeTargetMiss(document);
-
-  const previewEdge = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
-  const bounds = { width: previewEdge, height: previewEdge };
-  const [center, left, right] = pages
-    .slice(0, 3)
-    .map((page) => <PagePreview key={page.id} page={page} bounds={bounds} />);
 
   function compressDocument() {
     onClose();
@@ -69,8 +64,8 @@ export function ResultSheet({ document, pages, isOpen, onClose }: ResultSheetPro
   return (
     <Sheet title="Your PDF is ready" isOpen={isOpen} onClose={onClose} footer={footer}>
       <View style={styles.summary}>
-        <CardStack cardWidth={previewEdge / Math.SQRT2} center={center} left={left} right={right} />
-        <AppText variant="label" isCentered numberOfLines={2} style={styles.fileName}>
+        <PageStack pages={pages} />
+        <AppText variant="label" isCentered numberOfLines={2}>
           {document.fileName}
         </AppText>
         <AppText variant="caption" color="textCaption" isCentered>
@@ -82,9 +77,23 @@ export function ResultSheet({ document, pages, isOpen, onClose }: ResultSheetPro
   );
 }
 
+/** The first three pages, at one height whatever their orientation. */
+function PageStack({ pages }: { pages: ConversionPage[] }) {
+  const height = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const bounds = { width: height * MAX_PREVIEW_ASPECT_RATIO, height };
+  const [center, left, right] = pages
+    .slice(0, 3)
+    .map((page) => <PagePreview key={page.id} page={page} bounds={bounds} />);
+
+  return (
+    <View style={{ minHeight: height + spacing.section + spacing.small }}>
+      <CardStack cardWidth={height / Math.SQRT2} center={center} left={left} right={right} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: 2, paddingTop: spacing.small },
-  fileName: { marginTop: spacing.medium },
   row: { flexDirection: "row", gap: spacing.small },
   rowButton: { flex: 1, paddingHorizontal: 4 },
 });

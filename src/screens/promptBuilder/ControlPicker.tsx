@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { type Control, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/common/AppText";
 import { IconTile } from "../../components/common/Icon";
@@ -13,6 +13,7 @@ import { colors, radii, spacing } from "../../styles/theme";
 import { CustomValueField } from "./CustomValueField";
 import { OptionList } from "./OptionList";
 
+const MAX_ICON_SIZE = 38;
 const CONTROL_ICONS = {
   style: "brush",
   medium: "layers",
@@ -31,6 +32,7 @@ interface ControlPickerProps {
 export function ControlPicker({ control, name }: ControlPickerProps) {
   const { value, onChange } = useController({ control, name }).field;
   const [isOpen, setIsOpen] = useState(false);
+  const iconSize = Math.min(useWindowDimensions().width / 10, MAX_ICON_SIZE);
   const title = capitalizeText(CONTROL_NOUNS[name]);
   const valueText = capitalizeText(value ?? "any");
 
@@ -49,7 +51,7 @@ export function ControlPicker({ control, name }: ControlPickerProps) {
         <IconTile
           name={value ? CONTROL_ICONS[name] : `${CONTROL_ICONS[name]}-outline`}
           color={value ? FIELD_COLORS[name] : "textCaption"}
-          size={36}
+          size={iconSize}
         />
         <View style={styles.text}>
           <AppText variant="badge" color="textCaption" numberOfLines={1}>

@@ -36,13 +36,13 @@ export function PromptBuilderScreen() {
   const { fields, enhancement, presetId } = useStore(stores.promptDraft);
   const openPreset = useRecordsByIds("presets", presetId ? [presetId] : []).data?.[0];
   const prompt = assemblePrompt(fields, enhancement);
-  const { control, handleSubmit, clearErrors } = useDraftForm(
-    { values: fields, resolver: zodResolver(promptFieldsSchema) },
+  const { control, handleSubmit } = useDraftForm(
+    fields,
     (values) => stores.promptDraft.setState({ fields: values }),
+    { resolver: zodResolver(promptFieldsSchema) },
   );
 
   function shuffleDraft() {
-    clearErrors();
     stores.promptDraft.setState({ fields: shuffleFields(fields) });
   }
 

@@ -9,7 +9,7 @@ import { createAppRuntime } from "../appRuntime";
 import { addRows, retryCompression, startCompression } from "../compressionActions";
 import { removeRows } from "../compressionDraft";
 import { addPages, startConversion } from "../conversionActions";
-import { clearPages, getConversionState } from "../conversionDraft";
+import { clearPages, getConversionState, rotatePage } from "../conversionDraft";
 import { removeDeletedRecordsFromDrafts } from "../draftCleanup";
 import { launchApp } from "../launch";
 import { resetUserStores } from "../stores";
@@ -99,6 +99,19 @@ describe("the conversion draft", () => {
     expect(listJobStates(app)).toEqual(["succeeded"]);
   });
 
+  test("gives the document a thumbnail with the first page's rotation", async () => {
+    const app = await launchWithPages(1);
+    rotatePage(app.stores, getPages(app)[0]);
+
+    await startConversion(app);
+
+    const [{ thumbnailUri }] = await listDocuments(app);
+    expect(await app.services.imageCodec.decodeImage(thumbnailUri)).toMatchObject({
+      width: 40,
+      height: 30,
+    });
+  });
+
   test("marks the page whose file became unreadable before the export", async () => {
     const app = await launchWithPages(2);
     const { fileSystem } = app.services;
@@ -115,8 +128,7 @@ describe("the conversion draft", () => {
     const [{ id }] = await listDocuments(app);
     await app.library.documents.deleteRecords([id]);
 
-    removeDeletedRecordsFromDrafts(app, [id]);
-    await app.services.yieldToEventLoop();
+    await removeDeletedRecordsFromDrafts(app, [id]);
 
     expect(listStoredFiles(app.services)).toEqual([]);
   });
@@ -203,7 +215,7 @@ describe("the compression draft", () => {
     test("deleting it removes its row", async () => {
       const { app, document } = await launchWithLibraryRow();
 
-      removeDeletedRecordsFromDrafts(app, [document.id]);
+      await removeDeletedRecordsFromDrafts(app, [document.id]);
 
       expect(getRows(app)).toEqual([]);
     });

@@ -1,11 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import {
-  findButton,
-  pauseDecoding,
-  pressAfterDoubleTapInterval,
-  renderWithPdfs,
-} from "../../../../tests/support/pdfTools";
+import { advanceClock, pressButton, pressControl } from "../../../../tests/support/interactions";
+import { findButton, pauseDecoding, renderWithPdfs } from "../../../../tests/support/pdfTools";
 import { renderApp } from "../../../../tests/support/renderApp";
 import {
   createEncryptedPdf,
@@ -26,7 +22,7 @@ beforeAll(async () => {
 
 async function renderFinishedBatch(samples) {
   const result = await renderWithPdfs(samples);
-  await result.user.press(await findButton("Start"));
+  await pressButton("Start");
   await findButton("Change size");
   return result;
 }
@@ -34,7 +30,7 @@ async function renderFinishedBatch(samples) {
 async function renderPausedBatch() {
   const result = await renderWithPdfs([firstScan, secondScan]);
   const resumeDecoding = pauseDecoding(result.services);
-  await result.user.press(await findButton("Start"));
+  await pressButton("Start");
   await screen.findByText(/^Compressing/);
   return { ...result, resumeDecoding };
 }
@@ -65,11 +61,11 @@ describe("adding files", () => {
   });
 
   test("a signed PDF starts only after Compress anyway", async () => {
-    const { user } = await renderWithPdfs([await createSignedPdf()]);
+    await renderWithPdfs([await createSignedPdf()]);
     expect(await findButton("Start")).toBeDisabled();
 
-    await user.press(await findButton("Compress anyway: Contract.pdf"));
-    await user.press(await findButton("Start"));
+    await pressButton("Compress anyway: Contract.pdf");
+    await pressButton("Start");
 
     expect(await findButton("Share Contract.pdf")).toBeOnTheScreen();
   });
@@ -92,9 +88,9 @@ describe("while running", () => {
   });
 
   test("cancelling one row lets the next one finish", async () => {
-    const { user, resumeDecoding } = await renderPausedBatch();
+    const { resumeDecoding } = await renderPausedBatch();
 
-    await user.press(await findButton("Cancel First.pdf"));
+    await pressButton("Cancel First.pdf");
     resumeDecoding();
 
     await findButton("Share Second.pdf");
@@ -104,7 +100,8 @@ describe("while running", () => {
   test("Cancel all leaves no output", async () => {
     const { services, resumeDecoding } = await renderPausedBatch();
 
-    pressAfterDoubleTapInterval(await findButton("Cancel all"));
+    advanceClock(1000);
+    await pressButton("Cancel all");
     resumeDecoding();
 
     await findButton("Start");
@@ -116,10 +113,10 @@ describe("while running", () => {
     resumeDecoding();
     await act(() => app.jobRunner.cancelAllJobs());
     await services.database.executeScript("UPDATE pdf_jobs SET state = 'running'");
-    const { user } = await renderApp({ route, services });
+    await renderApp({ route, services });
     expect(screen.getAllByText("Interrupted when Sparkfold closed")).toHaveLength(2);
 
-    await user.press(await findButton("Retry First.pdf"));
+    await pressButton("Retry First.pdf");
 
     expect(await findButton("Share First.pdf")).toBeOnTheScreen();
   });
@@ -127,9 +124,9 @@ describe("while running", () => {
 
 describe("results", () => {
   async function renderMissedTarget() {
-    const { user } = await renderWithPdfs([await createTextPdf()]);
-    await user.press(screen.getByRole("radio", { name: "KB" }));
-    await user.press(await findButton("Start"));
+    await renderWithPdfs([await createTextPdf()]);
+    await pressControl("radio", "KB");
+    await pressButton("Start");
     await findButton("Share Essay.pdf");
   }
 
@@ -147,9 +144,9 @@ describe("results", () => {
   });
 
   test("Share all shares every output under its own name", async () => {
-    const { user, services } = await renderFinishedBatch([firstScan, secondScan]);
+    const { services } = await renderFinishedBatch([firstScan, secondScan]);
 
-    await user.press(await findButton("Share all"));
+    await pressButton("Share all");
 
     await waitFor(() => expect(services.fileExporter.shareFiles).toHaveBeenCalled());
     const names = services.fileExporter.shareFiles.mock.lastCall[0].map((file) => file.name);
@@ -157,12 +154,12 @@ describe("results", () => {
   });
 
   test("Change size runs the same file again with a preset", async () => {
-    const { app, user } = await renderFinishedBatch([firstScan]);
+    const { app } = await renderFinishedBatch([firstScan]);
 
-    await user.press(await findButton("Change size"));
-    await user.press(screen.getByRole("radio", { name: "Preset" }));
-    await user.press(screen.getByRole("radio", { name: "High compression" }));
-    await user.press(await findButton("Start"));
+    await pressButton("Change size");
+    await pressControl("radio", "Preset");
+    await pressControl("radio", "High compression");
+    await pressButton("Start");
 
     await findButton("Share First.pdf");
     const [second, first] = await app.library.documents.listPage({
@@ -182,9 +179,9 @@ describe("results", () => {
   });
 
   test("leaving a finished batch deletes the input copies", async () => {
-    const { user, services } = await renderFinishedBatch([firstScan]);
+    const { services } = await renderFinishedBatch([firstScan]);
 
-    await user.press(await findButton("Back"));
+    await pressButton("Back");
 
     expect(listStoredFiles(services).filter((path) => path.includes("/inputs/"))).toEqual([]);
   });
@@ -192,14 +189,14 @@ describe("results", () => {
 
 describe("Compare", () => {
   test("a screen reader can move the divider", async () => {
-    const { user } = await renderFinishedBatch([firstScan]);
-    await user.press(await findButton("Compare First.pdf"));
+    await renderFinishedBatch([firstScan]);
+    await pressButton("Compare First.pdf");
 
-    fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
+    fireEvent(await screen.findByRole("adjustable"), "accessibilityAction", {
       nativeEvent: { actionName: "increment" },
     });
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 65 });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 65 });
   });
 
   test("says when the document no longer exists", async () => {

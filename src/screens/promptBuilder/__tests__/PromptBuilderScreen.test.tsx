@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../../../../tests/support/interactions";
 import { renderApp } from "../../../../tests/support/renderApp";
 import { clearPromptDraft, loadPresetIntoBuilder } from "../../../store/promptDraft";
 
@@ -8,59 +9,61 @@ const findButton = (name) => screen.findByRole("button", { name });
 
 async function renderBuilder(options = {}) {
   const result = await renderApp({ route, ...options });
-  await result.user.paste(screen.getByLabelText("Subject"), "a cat");
-  await result.user.paste(screen.getByLabelText("Negative terms"), "text");
+  await userEvent.paste(screen.getByLabelText("Subject"), "a cat");
+  await userEvent.paste(screen.getByLabelText("Negative terms"), "text");
   return result;
 }
 
-async function savePreset(user, name, buttonName = "Save") {
-  await user.press(await findButton("Save preset"));
-  await user.paste(await screen.findByLabelText("Preset name"), name);
-  await user.press(await findButton(buttonName));
+async function savePreset(name, buttonName = "Save") {
+  await pressButton("Save preset");
+  await userEvent.paste(await screen.findByLabelText("Preset name"), name);
+  await pressButton(buttonName);
 }
 
 const listPresets = (app) => app.library.presets.listPage({ query: "", offset: 0, limit: 10 });
 
 test("requires a subject", async () => {
-  const { user } = await renderApp({ route });
+  await renderApp({ route });
 
-  await user.press(await findButton("Use in generator"));
+  await pressButton("Use in generator");
 
   expect(await screen.findByText("Describe a subject first")).toBeOnTheScreen();
 });
 
 test("previews a picker's custom value", async () => {
-  const { user } = await renderBuilder();
+  await renderBuilder();
 
-  await user.press(await findButton("Mood: Any"));
-  await user.type(screen.getByLabelText("Your own mood"), "very sleepy", { submitEditing: true });
+  await pressButton("Mood: Any");
+  await userEvent.type(screen.getByLabelText("Your own mood"), "very sleepy", {
+    submitEditing: true,
+  });
 
   expect(await screen.findByText("a cat, very sleepy mood, avoid: text")).toBeOnTheScreen();
 });
 
 test("Clear unsets a picker", async () => {
-  const { user } = await renderBuilder();
-  await user.press(await findButton("Shuffle"));
+  await renderBuilder();
+  await pressButton("Shuffle");
 
-  await user.press(await findButton(/^Mood:/));
-  await user.press(await findButton("Clear"));
+  await pressButton(/^Mood:/);
+  await pressButton("Clear");
 
   expect(await findButton("Mood: Any")).toBeOnTheScreen();
 });
 
 test("warns when the prompt is cut", async () => {
-  const { user } = await renderBuilder();
+  await renderBuilder();
 
-  await user.paste(screen.getByLabelText("Extra details"), "a".repeat(1000));
+  await userEvent.paste(screen.getByLabelText("Extra details"), "a".repeat(1000));
 
   expect(screen.getByText(/^Cut to fit 1,000 characters/)).toBeOnTheScreen();
 });
 
 test("Copy puts the assembled prompt on the clipboard", async () => {
   const setStringAsync = jest.spyOn(require("expo-clipboard"), "setStringAsync");
-  const { user } = await renderBuilder();
+  await renderBuilder();
 
-  await user.press(await findButton("Copy"));
+  await pressButton("Copy");
 
   await screen.findByText("Prompt copied");
   expect(setStringAsync).toHaveBeenCalledWith("a cat, avoid: text");
@@ -75,10 +78,10 @@ test("keeps the draft across a restart", async () => {
 });
 
 test("Clear all empties the fields after confirmation", async () => {
-  const { user } = await renderBuilder();
+  await renderBuilder();
 
-  await user.press(await findButton("Clear all"));
-  await user.press(await findButton("Clear prompt"));
+  await pressButton("Clear all");
+  await pressButton("Clear prompt");
 
   expect(await screen.findByLabelText("Subject")).toHaveDisplayValue("");
 });
@@ -86,16 +89,16 @@ test("Clear all empties the fields after confirmation", async () => {
 describe("presets", () => {
   async function renderWithSavedPreset() {
     const result = await renderBuilder();
-    await savePreset(result.user, "Window cat");
+    await savePreset("Window cat");
     await screen.findByText("Editing “Window cat”");
     const [preset] = await listPresets(result.app);
     return { ...result, preset };
   }
 
   test("rejects a blank name", async () => {
-    const { user } = await renderBuilder();
+    await renderBuilder();
 
-    await savePreset(user, "   ");
+    await savePreset("   ");
 
     expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
   });
@@ -113,9 +116,9 @@ describe("presets", () => {
     ["Update", ["Renamed"]],
     ["Save as new", ["Renamed", "Window cat"]],
   ])("%s on an open preset leaves the presets %j", async (buttonName, expectedNames) => {
-    const { app, user } = await renderWithSavedPreset();
+    const { app } = await renderWithSavedPreset();
 
-    await savePreset(user, "Renamed", buttonName);
+    await savePreset("Renamed", buttonName);
 
     await screen.findByText("Editing “Renamed”");
     expect((await listPresets(app)).map((preset) => preset.name)).toEqual(expectedNames);
@@ -133,37 +136,37 @@ describe("presets", () => {
 
 describe("Enhance with AI", () => {
   test("rewrites the description and keeps the negative terms", async () => {
-    const { user } = await renderBuilder();
+    await renderBuilder();
 
-    await user.press(await findButton("Enhance with AI"));
+    await pressButton("Enhance with AI");
 
     expect(await screen.findByText(/cat.{20,}, avoid: text$/)).toBeOnTheScreen();
   });
 
   test("Undo restores the assembled prompt", async () => {
-    const { user } = await renderBuilder();
-    await user.press(await findButton("Enhance with AI"));
+    await renderBuilder();
+    await pressButton("Enhance with AI");
 
-    await user.press(await findButton("Undo"));
+    await pressButton("Undo");
 
     expect(screen.getByText("a cat, avoid: text")).toBeOnTheScreen();
   });
 
   test("Cancel aborts the request", async () => {
-    const { user, services } = await renderBuilder({ apiMode: "slow" });
+    const { services } = await renderBuilder({ apiMode: "slow" });
     const enhancePrompt = jest.spyOn(services.api, "enhancePrompt");
-    await user.press(await findButton("Enhance with AI"));
+    await pressButton("Enhance with AI");
 
-    await user.press(await findButton("Cancel"));
+    await pressButton("Cancel");
 
     await findButton("Enhance with AI");
     expect(enhancePrompt.mock.lastCall[1].aborted).toBe(true);
   });
 
   test("a failure shows the banner and keeps the text", async () => {
-    const { user } = await renderBuilder({ apiMode: "rate_limited" });
+    await renderBuilder({ apiMode: "rate_limited" });
 
-    await user.press(await findButton("Enhance with AI"));
+    await pressButton("Enhance with AI");
 
     expect(await screen.findByText("Busy, try again shortly")).toBeOnTheScreen();
     expect(screen.getByText("a cat, avoid: text")).toBeOnTheScreen();
