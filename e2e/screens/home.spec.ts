@@ -8,7 +8,7 @@ test("home: Create with and without an ad", async ({ page, preview }) => {
 
   await preview.setSwitch("hasAd", true);
   await preview.openRoute("/explore?section=posts");
-  await expect(page.getByText(/min read/)).toBeVisible();
+  await expect(page.getByText("Light is half of your prompt")).toBeVisible();
   await page.getByRole("tab", { name: "Create" }).click();
   await preview.captureScreen("home-create-ad");
 });

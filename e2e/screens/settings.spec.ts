@@ -5,7 +5,7 @@ test("settings: storage, denied notifications and deletion", async ({ page, prev
   await generateImages(page, preview, ["koi pond", "poppy field"]);
   await exportNotes(page, preview, "Physics notes");
   await preview.openRoute("/explore?section=posts");
-  await expect(page.getByText(/min read/)).toBeVisible();
+  await expect(page.getByText("Light is half of your prompt")).toBeVisible();
   await preview.pressButton("Settings");
   await preview.captureScreen("settings");
 

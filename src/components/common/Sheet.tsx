@@ -5,7 +5,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
-import { createContext, type ReactNode, useEffect, useRef, useState } from "react";
+import { createContext, type ReactNode, useEffect, useId, useRef, useState } from "react";
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -42,6 +42,8 @@ interface SheetProps {
  * hold the text's state in a component inside the sheet.
  */
 export function Sheet({ isOpen, ...props }: SheetProps) {
+  // The portal host adds no keys, so without one a closing sheet would remount the next sheet.
+  const overlayKey = useId();
   const isVisible = useIsFocused() && isOpen;
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
@@ -58,7 +60,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetOverlay isOpen={isVisible} {...props} />
+      <SheetOverlay key={overlayKey} isOpen={isVisible} {...props} />
     </Portal>
   );
 }
