@@ -27,7 +27,5 @@ export async function buildFakeApi(options: FakeApiOptions = {}): Promise<Fastif
 
   await server.register(cors, { origin: LOCAL_ORIGIN_PATTERN });
   registerFakeModes(server);
-  // Without this, closing would wait for every request that the slow mode is delaying.
-  server.addHook("preClose", async () => server.server.closeAllConnections());
   return server;
 }

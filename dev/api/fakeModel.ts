@@ -3,10 +3,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import sharp from "sharp";
 
-import type { ImagePayload } from "../../contract/schemas";
 import type { GalleryDraft } from "../../server/src/content/files/galleryFiles";
 import { DEFAULT_IMAGE_SIZES, type ImageSize } from "../../server/src/model/imageSizes";
-import type { ModelClient } from "../../server/src/model/modelClient";
+import type { ModelClient, ModelImage } from "../../server/src/model/modelClient";
 import { composeEnhancedPrompt, splitPrompt } from "../../server/src/model/promptText";
 
 /** One entry for each image of a batch. */
@@ -75,7 +74,7 @@ async function renderVariation(
   sourceBytes: Buffer,
   { width, height }: ImageSize,
   { zoom, hueDegrees, isMirrored }: (typeof VARIATIONS)[number],
-): Promise<ImagePayload> {
+): Promise<ModelImage> {
   const left = Math.round((width * (zoom - 1)) / 2);
   const top = Math.round((height * (zoom - 1)) / 2);
   const bytes = await sharp(sourceBytes)
@@ -85,5 +84,5 @@ async function renderVariation(
     .modulate({ hue: hueDegrees })
     .jpeg({ quality: 85 })
     .toBuffer();
-  return { base64: bytes.toString("base64"), mimeType: "image/jpeg", width, height };
+  return { base64: Buffer.from(bytes.toString("base64")), mimeType: "image/jpeg", width, height };
 }

@@ -12,7 +12,7 @@ export function readFixtures(): Promise<ContentDrafts> {
   return readContentDirectory(FIXTURE_DIRECTORY);
 }
 
-/** An in-memory stand-in for PostgreSQL. */
+/** An in-memory stand-in for PostgreSQL. It also lists scheduled records, for previewing. */
 export function createMemoryContentRepository(drafts: ContentDrafts): ContentRepository {
   const createdAt = new Date();
   const galleryItems = drafts.galleryItems.map((item) => ({ ...item, imageId: item.image.id }));
@@ -22,17 +22,16 @@ export function createMemoryContentRepository(drafts: ContentDrafts): ContentRep
     ...posts.flatMap((post) => [post.coverImage, ...post.bodyImages]),
   ];
 
-  function listPublished<Draft extends { date?: Date }>(entries: Draft[], limit: number) {
+  function listNewest<Draft extends { date?: Date }>(entries: Draft[], limit: number) {
     return entries
       .map((entry) => ({ ...entry, publishedAt: entry.date ?? createdAt }))
-      .filter((entry) => entry.publishedAt <= new Date())
       .sort((first, second) => second.publishedAt.getTime() - first.publishedAt.getTime())
       .slice(0, limit);
   }
 
   return {
-    listGalleryItems: async (limit) => listPublished(galleryItems, limit),
-    listPosts: async (limit) => listPublished(posts, limit),
+    listGalleryItems: async (limit) => listNewest(galleryItems, limit),
+    listPosts: async (limit) => listNewest(posts, limit),
     readImage: async (imageId, variant) =>
       images.find((image) => image.id === imageId)?.variants[variant],
     checkHealth: async () => undefined,

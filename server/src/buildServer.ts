@@ -7,6 +7,7 @@ import { type ModelRouteOptions, registerModelRoutes } from "./routes/modelRoute
 /** Holds a prompt of MAX_PROMPT_LENGTH with every character escaped as \uXXXX. */
 const MAX_REQUEST_BODY_BYTES = 8_192;
 const REQUEST_RECEIVE_TIMEOUT_MS = 15_000;
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 export type ServerOptions = ContentRouteOptions &
   ModelRouteOptions & {
@@ -20,6 +21,9 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   const server = fastify({
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    // In production, `createGracefulClose` waits for the open responses first.
+    forceCloseConnections: true,
     trustProxy: options.trustedProxies ?? false,
     loggerInstance: options.logger,
     // Fastify's request logs contain the client address and the URL.

@@ -2,7 +2,7 @@ import type { Pool } from "pg";
 import { z } from "zod";
 
 import { InputError, parseInput, withInputContext } from "../inputError";
-import type { ModelClient } from "../model/modelClient";
+import { decodeBase64, type ModelClient } from "../model/modelClient";
 import {
   assertIdExists,
   assertIdIsUnused,
@@ -86,12 +86,12 @@ export async function publishGeneratedImage(pool: Pool, model: ModelClient, opti
   if (id) await assertIdIsUnused(pool, "gallery", id);
 
   const request = { prompt: fields.prompt, aspectRatio, count: 1 };
-  const [payload] = await withInputContext("generation failed", () =>
+  const [modelImage] = await withInputContext("generation failed", () =>
     model.generateImages(request, new AbortController().signal),
   );
-  if (!payload) throw new InputError("generation failed: the model returned no image");
+  if (!modelImage) throw new InputError("generation failed: the model returned no image");
 
-  const image = await encodeImage(Buffer.from(payload.base64, "base64"));
+  const image = await encodeImage(decodeBase64(modelImage.base64));
   return publishGalleryDraft(pool, {
     ...fields,
     id: id ?? image.id,

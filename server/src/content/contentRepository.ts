@@ -12,7 +12,7 @@ export type PostRecord = Omit<Post, "coverUrl" | "publishedAt"> & {
   publishedAt: Date;
 };
 
-/** What the routes read. Lists are newest first, and omit records with a future `publishedAt`. */
+/** What the routes read. Lists are newest first. */
 export interface ContentRepository {
   listGalleryItems(limit: number): Promise<GalleryRecord[]>;
   listPosts(limit: number): Promise<PostRecord[]>;

@@ -1,10 +1,10 @@
 import type { BaseLogger } from "pino";
 
-import type { ApiErrorCode, ImagePayload } from "../../../contract/schemas";
+import type { ApiErrorCode } from "../../../contract/schemas";
 import { ApiError } from "../apiError";
 import type { ModelConfig } from "../config";
 import { requestImages } from "./imageRequests";
-import type { ModelClient } from "./modelClient";
+import type { ModelClient, ModelImage } from "./modelClient";
 import { moderatePrompt, requestEnhancedPrompt } from "./textRequests";
 
 /** When every request of a batch fails, the first of these codes that occurred is reported. */
@@ -44,7 +44,7 @@ export function createHttpModelClient(config: ModelConfig, logger: BaseLogger): 
         ),
       );
 
-      const images: ImagePayload[] = [];
+      const images: ModelImage[] = [];
       const failures: ApiError[] = [];
       for (const result of results) {
         if (result.status === "fulfilled") images.push(...result.value);
@@ -74,6 +74,8 @@ function compareFailures(first: ApiError, second: ApiError): number {
 }
 
 /** A model with a fixed seed returns the same bytes for every request. */
-function removeDuplicates(images: ImagePayload[]): ImagePayload[] {
-  return [...new Map(images.map((image) => [image.base64, image])).values()];
+function removeDuplicates(images: ModelImage[]): ModelImage[] {
+  return images.filter(
+    ({ base64 }, index) => images.findIndex((image) => image.base64.equals(base64)) === index,
+  );
 }

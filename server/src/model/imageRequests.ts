@@ -1,26 +1,28 @@
 import sharp from "sharp";
 import { z } from "zod";
 
-import type { GenerateRequest, ImagePayload } from "../../../contract/schemas";
+import type { GenerateRequest } from "../../../contract/schemas";
 import { ApiError } from "../apiError";
 import type { ModelConfig } from "../config";
 import { DEFAULT_IMAGE_SIZES } from "./imageSizes";
+import { decodeBase64, type ModelImage } from "./modelClient";
 import { splitPrompt } from "./promptText";
 import { postToModel } from "./upstreamRequest";
 
 const MAX_RESPONSE_BYTES_PER_IMAGE = 12_000_000;
+const HEADER_BASE64_LENGTH = 200_000;
 
 /** In stable-diffusion.cpp, this tag lets a prompt override the size, count and step count. */
 const CONTROL_TAG_PATTERN = /sd_cpp_extra_args/i;
 
-const MIME_TYPES_BY_FORMAT: Record<string, ImagePayload["mimeType"]> = {
+const MIME_TYPES_BY_FORMAT: Record<string, ModelImage["mimeType"]> = {
   jpeg: "image/jpeg",
   png: "image/png",
   webp: "image/webp",
 };
 
 const imageResponseSchema = z.object({
-  data: z.array(z.object({ b64_json: z.string().catch("") })).min(1),
+  data: z.array(z.object({ b64_json: z.instanceof(Buffer).nullish() })).min(1),
 });
 
 /** Sends one request for `request.count` images. Resolves with at least one of them. */
@@ -28,7 +30,7 @@ export async function requestImages(
   config: ModelConfig,
   { prompt, aspectRatio, count }: GenerateRequest,
   signal: AbortSignal,
-): Promise<ImagePayload[]> {
+): Promise<ModelImage[]> {
   const { width, height } = DEFAULT_IMAGE_SIZES[aspectRatio];
   const { data } = await postToModel(config, {
     path: "/images/generations",
@@ -41,13 +43,11 @@ export async function requestImages(
     },
     responseSchema: imageResponseSchema,
     maxResponseBytes: count * MAX_RESPONSE_BYTES_PER_IMAGE,
-    // Every field that is read is ASCII, and Latin-1 decodes several times faster than UTF-8.
-    responseEncoding: "latin1",
     signal,
   });
 
-  const entries = data.slice(0, count);
-  const results = await Promise.all(entries.map((entry) => readImagePayload(entry.b64_json)));
+  const base64Values = data.flatMap((entry) => entry.b64_json ?? []).slice(0, count);
+  const results = await Promise.all(base64Values.map(inspectImage));
   const images = results.filter((image) => image !== null);
   if (images.length === 0) {
     throw new ApiError("bad_response", "model response has no JPEG, PNG or WebP in b64_json");
@@ -70,13 +70,16 @@ function createPromptParameters(config: ModelConfig, userPrompt: string) {
 }
 
 /** Reads the format and dimensions from the bytes. Returns null unless the app can display them. */
-async function readImagePayload(base64: string): Promise<ImagePayload | null> {
+async function inspectImage(base64: Buffer): Promise<ModelImage | null> {
+  const readMetadata = (text: Buffer) => sharp(decodeBase64(text)).metadata();
   try {
-    const bytes = Buffer.from(base64, "base64");
-    const { format, autoOrient: size } = await sharp(bytes).metadata();
+    // The prefix is enough except for WebP, and for an image with unusually large metadata.
+    const prefix = base64.subarray(0, HEADER_BASE64_LENGTH);
+    const { format, autoOrient: size } = await readMetadata(prefix).catch(() =>
+      readMetadata(base64),
+    );
     const mimeType = MIME_TYPES_BY_FORMAT[format];
-    // Encoding again removes line breaks and any other character that a strict decoder rejects.
-    return mimeType ? { base64: bytes.toString("base64"), mimeType, ...size } : null;
+    return mimeType ? { base64, mimeType, ...size } : null;
   } catch {
     return null;
   }

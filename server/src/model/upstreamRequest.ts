@@ -4,6 +4,7 @@ import type { z } from "zod";
 import { ApiError } from "../apiError";
 import type { ModelConfig } from "../config";
 import { describeError } from "../describeError";
+import { parseResponseBody } from "./responseBody";
 import { classifyUpstreamError } from "./upstreamErrors";
 
 const DEFAULT_MAX_RESPONSE_BYTES = 256_000;
@@ -13,8 +14,6 @@ type UpstreamRequest<Body> = {
   body: object;
   responseSchema: z.ZodType<Body>;
   maxResponseBytes?: number;
-  /** Default: UTF-8. */
-  responseEncoding?: "latin1";
   signal: AbortSignal;
 };
 
@@ -25,11 +24,13 @@ export async function postToModel<Body>(
 ): Promise<Body> {
   const { path, signal } = request;
   const { status, headers, data } = await axios
-    .post<unknown>(config.MODEL_BASE_URL + path, request.body, {
+    .post<Buffer>(config.MODEL_BASE_URL + path, request.body, {
       headers: { authorization: `Bearer ${config.MODEL_API_KEY}` },
       maxContentLength: request.maxResponseBytes ?? DEFAULT_MAX_RESPONSE_BYTES,
-      responseEncoding: request.responseEncoding,
+      responseType: "arraybuffer",
+      // The key goes only to MODEL_BASE_URL.
       maxRedirects: 0,
+      proxy: false,
       validateStatus: null,
       signal,
     })
@@ -39,10 +40,11 @@ export async function postToModel<Body>(
       throw new ApiError(code, `model request to ${path} failed with ${describeError(error)}`);
     });
 
-  const upstreamError = classifyUpstreamError({ status, headers, body: data });
+  const body = parseResponseBody(data);
+  const upstreamError = classifyUpstreamError({ status, headers, body });
   if (upstreamError) throw upstreamError;
 
-  const result = request.responseSchema.safeParse(data);
+  const result = request.responseSchema.safeParse(body);
   if (!result.success) {
     const fieldPath = result.error.issues[0]?.path.join(".") || "body";
     throw new ApiError("bad_response", `model response from ${path} has no valid ${fieldPath}`);

@@ -3,14 +3,10 @@ import { Readable } from "node:stream";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import type { z } from "zod";
 
-import {
-  enhanceBodySchema,
-  generateRequestSchema,
-  type ImagePayload,
-} from "../../../contract/schemas";
+import { enhanceBodySchema, generateRequestSchema } from "../../../contract/schemas";
 import { ApiError } from "../apiError";
 import type { RateLimiter } from "../limits/rateLimiter";
-import type { ModelClient } from "../model/modelClient";
+import type { ModelClient, ModelImage } from "../model/modelClient";
 
 /** An image costs one rate limit point. */
 const ENHANCE_POINTS = 1;
@@ -54,12 +50,12 @@ export function createDisconnectSignal(reply: FastifyReply): AbortSignal {
 }
 
 /** Yields the JSON of `{ images }`. `JSON.stringify` would scan megabytes of base64 for escapes. */
-function* serializeImages(images: ImagePayload[]): Generator<string | Buffer> {
+function* serializeImages(images: ModelImage[]): Generator<string | Buffer> {
   yield '{"images":[';
   for (const [index, { base64, mimeType, width, height }] of images.entries()) {
     const separator = index === 0 ? "" : ",";
     yield `${separator}{"mimeType":"${mimeType}","width":${width},"height":${height},"base64":"`;
-    yield Buffer.from(base64, "latin1");
+    yield base64;
     yield '"}';
   }
   yield "]}";

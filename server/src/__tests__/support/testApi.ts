@@ -31,10 +31,7 @@ export async function startTestApi({ createReply, environment, limits, ...server
     ...serverOptions,
   });
   const baseUrl = await server.listen({ host: "127.0.0.1", port: 0 });
-  addCleanup(() => {
-    server.server.closeAllConnections();
-    return server.close();
-  });
+  addCleanup(() => server.close());
 
   return { ...createHttpClient(baseUrl), model, getLog: () => logLines.join("") };
 }

@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import sharp from "sharp";
 
 import type { ImageVariant } from "../../../../contract/imagePaths";
-import { withInputContext } from "../../inputError";
+import { InputError } from "../../inputError";
 import { readSourceFile } from "./sourceFiles";
 
 const MAX_IMAGE_FILE_BYTES = 50_000_000;
@@ -24,8 +24,13 @@ export type EncodedImage = {
 
 export async function readImageFile(filePath: string): Promise<EncodedImage> {
   const bytes = await readSourceFile(filePath, MAX_IMAGE_FILE_BYTES);
-  const context = `${filePath}: is not a readable JPEG, PNG, WebP or AVIF image`;
-  return withInputContext(context, () => encodeImage(bytes));
+  return encodeImage(bytes).catch((cause: Error) => {
+    // libvips reports every loader that it tried. The last line has the reason.
+    const reason = cause.message.split("\n").at(-1);
+    throw new InputError(
+      `${filePath}: cannot be decoded; export it as JPEG, PNG or WebP (${reason})`,
+    );
+  });
 }
 
 /** The output is upright, sRGB and white where transparent. sharp drops EXIF and GPS data. */

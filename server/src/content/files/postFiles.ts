@@ -37,10 +37,11 @@ export type PostDraft = {
 
 /** Reads a Markdown file with YAML front matter. Image paths are relative to the file. */
 export async function readPostFile(postPath: string): Promise<PostDraft> {
-  const text = await readTextFile(postPath);
+  // Pasted text often has no-break spaces, which neither YAML nor Markdown reads as a separator.
+  const text = (await readTextFile(postPath)).replace(/\r\n?/g, "\n").replaceAll("\u00A0", " ");
 
   return withInputContext(postPath, async () => {
-    const [, yaml, markdown = ""] = FRONT_MATTER_PATTERN.exec(text.replace(/\r\n?/g, "\n")) ?? [];
+    const [, yaml, markdown = ""] = FRONT_MATTER_PATTERN.exec(text) ?? [];
     if (!yaml) throw new InputError('must start with front matter between two "---" lines');
 
     const { cover, ...fields } = parseFrontMatter(yaml);

@@ -1,3 +1,7 @@
+import { randomBytes } from "node:crypto";
+
+import sharp from "sharp";
+
 import { createImageEntry, replyWithImages } from "../../__tests__/support/model";
 import { startTestApi } from "../../__tests__/support/testApi";
 
@@ -94,6 +98,18 @@ test.each(["png", "jpeg", "webp"])(
     });
   },
 );
+
+test.each(["png", "jpeg", "webp"])("reads the size of a large %s", async (format) => {
+  const image = sharp(randomBytes(900 * 700 * 3), {
+    raw: { width: 900, height: 700, channels: 3 },
+  });
+  const data = [{ b64_json: (await image.toFormat(format).toBuffer()).toString("base64") }];
+  const api = await startTestApi({ createReply: () => ({ body: { data } }) });
+
+  const response = await api.generateImages();
+
+  expect((await response.json()).images).toMatchObject([{ width: 900, height: 700 }]);
+});
 
 test("removes line breaks from base64", async () => {
   const { b64_json: base64 } = await createImageEntry(0);

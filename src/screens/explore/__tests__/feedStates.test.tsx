@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { emitAppStateChange } from "../../../../tests/support/appState";
 import { listFeedImageFiles, viewBothFeeds } from "../../../../tests/support/feeds";
 import { pressButton, pressControl } from "../../../../tests/support/interactions";
 import { renderApp } from "../../../../tests/support/renderApp";
@@ -73,6 +74,16 @@ test("loads the feed when the connection returns", async () => {
   act(() => services.network.setOnline(true));
 
   expect(await findFirstItem()).toBeVisible();
+});
+
+test("retries a failed refresh when the app returns to the foreground", async () => {
+  const { services } = await restartWithCache("malformed");
+  await screen.findByRole("alert");
+  services.api.setMode("empty_feed");
+
+  await emitAppStateChange("active");
+
+  expect(await screen.findByText("No inspiration yet")).toBeVisible();
 });
 
 test("pulling the list refreshes it", async () => {

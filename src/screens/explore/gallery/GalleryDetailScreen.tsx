@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, Stack, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -86,6 +86,7 @@ function GalleryDetail({ item, relatedItems }: { item: GalleryItem; relatedItems
 
   return (
     <>
+      <Stack.Screen options={{ gestureEnabled: !isZoomOpen }} />
       <View aria-hidden={isZoomOpen} style={styles.fill}>
         <HeroScreen
           hero={hero}

@@ -14,8 +14,11 @@ export const CODE_FONT = {
 type PostTextProps = ComponentProps<typeof AppText> & { spans: TextSpan[] };
 
 export function PostText({ spans, ...textProps }: PostTextProps) {
+  // On Android, selectable text can consume the tap on a nested link.
+  const isSelectable = spans.every((span) => !span.href);
+
   return (
-    <AppText selectable {...textProps}>
+    <AppText selectable={isSelectable} {...textProps}>
       {spans.map(({ text, marks, href }, index) => {
         const markStyles = marks.map((mark) => styles[mark]);
         return href ? (

@@ -42,6 +42,13 @@ test("turns transparency white", async () => {
   expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
 });
 
+test("rejects a truncated image", async () => {
+  const bytes = await createImage({ width: 2000, height: 1500 }).jpeg().toBuffer();
+  const image = { toBuffer: () => bytes.subarray(0, bytes.length / 2) };
+
+  await expect(readItem({ image })).rejects.toThrow("IMG_1.JPG: cannot be decoded");
+});
+
 test("downscales a large photo", async () => {
   const { image } = await readItem({ image: createImage({ width: 4000, height: 3000 }).jpeg() });
 

@@ -14,6 +14,7 @@ test.each([
   ["CRLF line endings", createPostText().replaceAll("\n", "\r\n")],
   ["a byte order mark", `\uFEFF${createPostText()}`],
   ["a leading blank line", `\n${createPostText()}`],
+  ["no-break spaces", createPostText().replaceAll(" ", "\u00A0")],
   ["trailing spaces", createPostText().replaceAll("\n", " \n")],
   ["a Windows path to the cover", createPostText({ cover: "art\\café 1.png" })],
 ])("reads a post with %s", async (_description, contents) => {
@@ -77,7 +78,7 @@ test.each([
   [{ date: "03/04/2026" }, 'date: "03/04/2026" is not a date like 2026-12-31'],
   [{ date: "2026-02-30" }, 'date: "2026-02-30" is not a date'],
   [{ cover: "missing.png" }, "no such file"],
-  [{ cover: "post.md" }, "is not a readable JPEG"],
+  [{ cover: "post.md" }, "export it as JPEG, PNG or WebP"],
   [{ body: "" }, "the body is empty"],
   [{ body: "[a](http://site.example)" }, "must start with https://"],
   [{ body: "![a](https://site.example/a.png)" }, "must be a path to a local file"],
