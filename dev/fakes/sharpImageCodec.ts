@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { MessageChannel } from "node:worker_threads";
 import sharp, { type Sharp } from "sharp";
 
 import type { FileSystem } from "../../src/services/fileSystem";
@@ -7,40 +11,62 @@ import type { DecodedImage, EncodeOptions, ImageCodec } from "../../src/services
 import { openImageFile } from "./sharpInputs";
 
 const OUTPUT_DIRECTORY = "ImageManipulator";
+/** A file in libvips's own format is this header followed by the raw pixels. */
+const VIPS_HEADER_BYTES = 64;
 
 // The phone's codec uses one thread per image and retains nothing between operations.
 sharp.concurrency(1);
 sharp.cache(false);
 
-function encodePixels(pixels: Sharp, options: EncodeOptions): Promise<Buffer> {
-  if (options.format === "png") return pixels.png({ adaptiveFiltering: true }).toBuffer();
-  return pixels
-    .flatten()
-    .jpeg({ quality: Math.round(options.quality * 100) })
-    .toBuffer();
+async function withScratchFile<Result>(
+  extension: string,
+  action: (filePath: string) => Promise<Result>,
+) {
+  const filePath = path.join(os.tmpdir(), `sparkfold-codec-${randomUUID()}.${extension}`);
+  try {
+    return await action(filePath);
+  } finally {
+    await fs.rm(filePath, { force: true });
+  }
 }
 
-/** Like the phone's codec, it renders the pixels after each operation. */
-export function createSharpImageCodec(fileSystem: FileSystem): ImageCodec {
-  function writeOutput(bytes: Buffer, extension: string): string {
-    const uri = fileSystem.getCacheUri(`${OUTPUT_DIRECTORY}/${randomUUID()}.${extension}`);
-    const writer = fileSystem.openWriter(uri);
-    try {
-      writer.writeBytes(bytes);
-    } finally {
-      writer.close();
-    }
-    return uri;
-  }
+/** Renders through a file, because only garbage collection frees the buffers that sharp returns. */
+function renderPixels(pipeline: Sharp) {
+  return withScratchFile("v", async (filePath) => {
+    const { width, height, channels } = await pipeline.toFile(filePath);
+    const contents = await fs.readFile(filePath);
+    const pixels = contents.subarray(
+      VIPS_HEADER_BYTES,
+      VIPS_HEADER_BYTES + width * height * channels,
+    );
+    return { pixels, raw: { width, height, channels } };
+  });
+}
 
+/** Frees memory at once: a transfer to a closed port discards the buffer. */
+function freeBuffer(buffer: ArrayBuffer): void {
+  const { port1 } = new MessageChannel();
+  port1.close();
+  port1.postMessage(null, [buffer]);
+}
+
+/** JPEGs get the standard Huffman tables, the less compact choice that a phone may make. */
+function selectEncoder(pixels: Sharp, options: EncodeOptions): Sharp {
+  if (options.format === "png") return pixels.png({ adaptiveFiltering: true });
+  const quality = Math.round(options.quality * 100);
+  return pixels.flatten().jpeg({ quality, optimiseCoding: false });
+}
+
+/** Like the phone's codec, it holds the rendered pixels in memory after each operation. */
+export function createSharpImageCodec(fileSystem: FileSystem): ImageCodec {
   async function renderImage(pipeline: Sharp): Promise<DecodedImage> {
-    const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
-    const { width, height, channels } = info;
-    let pixels: Buffer | null = data;
+    const { pixels, raw } = await renderPixels(pipeline);
+    const { width, height } = raw;
+    let isReleased = false;
 
     function openPixels(): Sharp {
-      if (!pixels) throw new Error(`the ${width}x${height} image is already released`);
-      return sharp(pixels, { raw: { width, height, channels } });
+      if (isReleased) throw new Error(`the ${width}x${height} image is already released`);
+      return sharp(pixels, { raw });
     }
 
     return {
@@ -49,23 +75,31 @@ export function createSharpImageCodec(fileSystem: FileSystem): ImageCodec {
       resize: async (size) => renderImage(openPixels().resize({ ...size, fit: "fill" })),
       rotate: async (degrees) => renderImage(openPixels().rotate(degrees)),
       async encode(options) {
-        const bytes = await encodePixels(openPixels(), options);
-        return { uri: writeOutput(bytes, options.format), width, height };
+        const encoder = selectEncoder(openPixels(), options);
+        const uri = fileSystem.getCacheUri(`${OUTPUT_DIRECTORY}/${randomUUID()}.${options.format}`);
+        fileSystem.openWriter(uri).close();
+        await encoder.toFile(fileURLToPath(uri));
+        return { uri, width, height };
       },
       release() {
-        pixels = null;
+        if (!isReleased) freeBuffer(pixels.buffer);
+        isReleased = true;
       },
     };
   }
 
   return {
-    async decodeImage(uri, maxEdgePixels) {
-      const pipeline = await openImageFile(fileURLToPath(uri));
-      if (maxEdgePixels) {
-        pipeline.resize(maxEdgePixels, maxEdgePixels, { fit: "inside", withoutEnlargement: true });
-      }
-      return renderImage(pipeline);
-    },
+    decodeImage: (uri, maxEdgePixels) =>
+      withScratchFile("png", async (scratchPath) => {
+        const pipeline = await openImageFile(fileURLToPath(uri), scratchPath);
+        if (maxEdgePixels) {
+          pipeline.resize(maxEdgePixels, maxEdgePixels, {
+            fit: "inside",
+            withoutEnlargement: true,
+          });
+        }
+        return renderImage(pipeline);
+      }),
     clearCache: async () => undefined,
     deleteEncodedImages: () => fileSystem.deleteEntry(fileSystem.getCacheUri(OUTPUT_DIRECTORY)),
   };

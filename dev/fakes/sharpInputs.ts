@@ -1,22 +1,17 @@
-import fs from "node:fs/promises";
-import { promisify } from "node:util";
+import fs, { type FileHandle } from "node:fs/promises";
+import { pipeline } from "node:stream/promises";
 import zlib from "node:zlib";
 import sharp, { type Sharp } from "sharp";
 
-const SIGNATURE_BYTES = 12;
 const HEIC_SIGNATURE_PATTERN = /^.{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/s;
 const BMP_PALETTE_OFFSET = 54;
+const BMP_MAX_HEADER_BYTES = BMP_PALETTE_OFFSET + 256 * 4;
+const BAND_ROW_COUNT = 32;
 const PNG_SIGNATURE = Buffer.from("\x89PNG\r\n\x1a\n", "latin1");
 const PNG_COLOR_TYPES = { rgb: 2, palette: 3 };
 
-async function readSignature(filePath: string): Promise<string> {
-  const file = await fs.open(filePath);
-  try {
-    const { buffer } = await file.read(Buffer.alloc(SIGNATURE_BYTES), 0, SIGNATURE_BYTES, 0);
-    return buffer.toString("latin1");
-  } finally {
-    await file.close();
-  }
+export async function readRange(file: FileHandle, offset: number, length: number): Promise<Buffer> {
+  return (await file.read(Buffer.alloc(length), 0, length, offset)).buffer;
 }
 
 async function openHeic(buffer: Buffer): Promise<Sharp> {
@@ -35,48 +30,67 @@ function formatPngChunk(type: string, data: Buffer): Buffer[] {
   return [header, data, checksum];
 }
 
-/** Reads an 8-bit or 24-bit bottom-up BMP by rewrapping its rows as a PNG. */
-async function openBmp(bmp: Buffer): Promise<Sharp> {
-  const pixelOffset = bmp.readUInt32LE(10);
-  const width = bmp.readInt32LE(18);
-  const height = bmp.readInt32LE(22);
-  const hasPalette = bmp.readUInt16LE(28) === 8;
+/** Reads an 8-bit or 24-bit bottom-up BMP by streaming its rows into an uncompressed PNG. */
+async function openBmp(file: FileHandle, header: Buffer, pngPath: string): Promise<Sharp> {
+  const pixelOffset = header.readUInt32LE(10);
+  const width = header.readInt32LE(18);
+  const height = header.readInt32LE(22);
+  const hasPalette = header.readUInt16LE(28) === 8;
   const rowBytes = hasPalette ? width : width * 3;
-  const paddedRowBytes = Math.ceil(rowBytes / 4) * 4;
+  const stride = Math.ceil(rowBytes / 4) * 4;
 
-  // Reversing a row turns BGR into RGB and mirrors it; `flop` mirrors it back.
-  const rows = Buffer.alloc((1 + rowBytes) * height);
-  for (let y = 0; y < height; y++) {
-    const start = pixelOffset + (height - 1 - y) * paddedRowBytes;
-    rows.set(bmp.subarray(start, start + rowBytes).reverse(), y * (1 + rowBytes) + 1);
-  }
-  const colors: Buffer[] = [];
-  for (let offset = BMP_PALETTE_OFFSET; offset < pixelOffset; offset += 4) {
-    colors.push(bmp.subarray(offset, offset + 3).reverse());
+  // Reversing a band puts its rows top-down and its pixels in RGB order; `flop` undoes the mirroring.
+  async function* readBands() {
+    for (let endRow = height; endRow > 0; endRow -= BAND_ROW_COUNT) {
+      const rowCount = Math.min(BAND_ROW_COUNT, endRow);
+      const band = await readRange(
+        file,
+        pixelOffset + (endRow - rowCount) * stride,
+        rowCount * stride,
+      );
+      const filteredRows = Buffer.alloc(rowCount * (1 + rowBytes));
+      band.reverse();
+      for (let y = 0; y < rowCount; y++) {
+        band.copy(
+          filteredRows,
+          y * (1 + rowBytes) + 1,
+          (y + 1) * stride - rowBytes,
+          (y + 1) * stride,
+        );
+      }
+      yield filteredRows;
+    }
   }
 
-  const header = Buffer.alloc(13);
-  header.writeUInt32BE(width, 0);
-  header.writeUInt32BE(height, 4);
-  header.set([8, hasPalette ? PNG_COLOR_TYPES.palette : PNG_COLOR_TYPES.rgb], 8);
-  const imageData = await promisify(zlib.deflate)(rows, {
-    level: 0,
-    chunkSize: rows.length + 65_536,
-  });
-  const png = Buffer.concat([
-    PNG_SIGNATURE,
-    ...formatPngChunk("IHDR", header),
-    ...(hasPalette ? formatPngChunk("PLTE", Buffer.concat(colors)) : []),
-    ...formatPngChunk("IDAT", imageData),
-    ...formatPngChunk("IEND", Buffer.alloc(0)),
-  ]);
-  return sharp(png).flop();
+  async function* formatPng(imageData: AsyncIterable<Buffer>) {
+    const pngHeader = Buffer.alloc(13);
+    pngHeader.writeUInt32BE(width, 0);
+    pngHeader.writeUInt32BE(height, 4);
+    pngHeader.set([8, hasPalette ? PNG_COLOR_TYPES.palette : PNG_COLOR_TYPES.rgb], 8);
+    yield* [PNG_SIGNATURE, ...formatPngChunk("IHDR", pngHeader)];
+    if (hasPalette) {
+      const paddedColors = header.subarray(BMP_PALETTE_OFFSET, pixelOffset).swap32();
+      yield* formatPngChunk("PLTE", Buffer.from(paddedColors.filter((_, index) => index % 4 > 0)));
+    }
+    for await (const data of imageData) yield* formatPngChunk("IDAT", data);
+    yield* formatPngChunk("IEND", Buffer.alloc(0));
+  }
+
+  const deflate = zlib.createDeflate({ level: 0, chunkSize: 1_000_000 });
+  await pipeline(readBands, deflate, formatPng, (png) => fs.writeFile(pngPath, png));
+  return sharp(pngPath).flop();
 }
 
 /** Opens a file by its signature. Phones decode HEIC and BMP; sharp's own build does not. */
-export async function openImageFile(filePath: string): Promise<Sharp> {
-  const signature = await readSignature(filePath);
-  if (HEIC_SIGNATURE_PATTERN.test(signature)) return openHeic(await fs.readFile(filePath));
-  if (signature.startsWith("BM")) return openBmp(await fs.readFile(filePath));
-  return sharp(filePath, { failOn: "error" }).autoOrient();
+export async function openImageFile(filePath: string, scratchPath: string): Promise<Sharp> {
+  const file = await fs.open(filePath);
+  try {
+    const header = await readRange(file, 0, BMP_MAX_HEADER_BYTES);
+    const signature = header.toString("latin1");
+    if (HEIC_SIGNATURE_PATTERN.test(signature)) return await openHeic(await file.readFile());
+    if (signature.startsWith("BM")) return await openBmp(file, header, scratchPath);
+    return sharp(filePath, { failOn: "error" }).autoOrient();
+  } finally {
+    await file.close();
+  }
 }

@@ -16,4 +16,4 @@ export const MAX_IMAGE_PIXELS = 200_000_000;
 /** The samples of one image that are inflated in JavaScript. */
 export const MAX_RASTER_BYTES = 256_000_000;
 /** The decoded images in memory at one time. A larger image is processed alone. */
-export const DECODED_PIXEL_BUDGET = 25_000_000;
+export const DECODED_PIXEL_BUDGET = 17_000_000;

@@ -7,7 +7,7 @@ const ZLIB_HEADER_BYTES = 2;
 const INFLATE_INPUT_BYTES = 256;
 const DEFLATE_INPUT_BYTES = 8192;
 const OUTPUT_CHUNK_BYTES = 32_768;
-const DEFLATE_LEVEL = 4;
+const DEFLATE_LEVEL = 3;
 
 /** Decodes zlib data, and throws when it is corrupt. Like PDF viewers, it ignores the checksum. */
 export function* inflateChunks(chunks: Chunks): Chunks {

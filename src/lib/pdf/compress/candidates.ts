@@ -1,13 +1,15 @@
 import { sumBy } from "../collections";
+import { measureStream } from "../document/pdfWriter";
 import { canEncodeAsJpeg, describeImage, type EmbeddedImage } from "../embedded/embeddedImage";
 import { type PdfTask, tryOrNull } from "../task/task";
 import type { ObjectCopier } from "./objectCopier";
-import { measureOutputStream, type OutputStream } from "./outputStream";
+import type { OutputStream } from "./outputStream";
 import type { SoftMask } from "./softMask";
 
 /** A JPEG's tables alone take about 600 bytes, so smaller images have little to gain. */
 const MIN_IMAGE_BYTES = 1500;
-const MIN_RESIZED_MASK_BYTES = 3000;
+/** Resizing a mask is slow, and gains little on a small one. */
+const MIN_RESIZED_MASK_BYTES = 8000;
 
 /** An image that the search may re-encode. */
 export interface Candidate {
@@ -23,7 +25,7 @@ export function listReplacedStreams({ stream, mask }: Candidate): OutputStream[]
 }
 
 export function measureCandidate(candidate: Candidate): number {
-  return sumBy(listReplacedStreams(candidate), measureOutputStream);
+  return sumBy(listReplacedStreams(candidate), measureStream);
 }
 
 function describeMask(stream: OutputStream, isShared: boolean): SoftMask {

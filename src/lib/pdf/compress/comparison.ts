@@ -11,9 +11,7 @@ import type { ReducedImage } from "./reduceImages";
 const MAX_ORIGINAL_EDGE_PIXELS = 3508;
 
 function findLargest(images: ReducedImage[]): ReducedImage | undefined {
-  return findMaxBy(images, ({ reencoded }) =>
-    reencoded ? getArea(reencoded.jpeg.header.size) : 0,
-  );
+  return findMaxBy(images, ({ reencoded }) => (reencoded ? getArea(reencoded.jpeg.size) : 0));
 }
 
 /** Exports both versions of the largest re-encoded image. Null when no image changed. */
@@ -29,7 +27,7 @@ export async function exportComparison(
   const { candidate, reencoded } = findLargest(opaqueImages) ?? findLargest(changedImages) ?? {};
   if (!candidate || !reencoded) return null;
 
-  const original = await extractImage(task, candidate.image);
+  const original = reencoded.cachedFile ?? (await extractImage(task, candidate.image));
   let beforeUri = original.uri;
   if (!candidate.image.isJpeg) {
     const pngUri = await processImage(task, original, MAX_ORIGINAL_EDGE_PIXELS, (image) =>

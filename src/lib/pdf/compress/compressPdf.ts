@@ -5,7 +5,7 @@ import { hasSignature, removeUsageRights } from "../document/signatures";
 import type { CompressionGoal, TargetMissReason } from "../options";
 import { COMPRESSION_STEPS, PRESET_STEPS } from "../search/steps";
 import { createProgressReporter, SEARCH_WEIGHTS } from "../task/progress";
-import { type PdfTask, runTask, tryOrNull } from "../task/task";
+import { type PdfTask, runJobTask, tryOrNull } from "../task/task";
 import type { CompressionRequest, CompressionResult, PdfContext, PdfServices } from "../types";
 import { exportComparison } from "./comparison";
 import { type RewritePlan, rewritePdf } from "./rewritePdf";
@@ -38,7 +38,7 @@ export function compressPdf(
 ): Promise<CompressionResult> {
   const progress = createProgressReporter(context, SEARCH_WEIGHTS);
 
-  return runTask(services, context, (task) =>
+  return runJobTask(services, context, (task) =>
     openPdf(task, inputUri, async (pdf) => {
       if (!canBreakSignature && (await hasSignature(task, pdf.reader))) {
         throw new AppError("signed", "the PDF is signed and canBreakSignature is false");

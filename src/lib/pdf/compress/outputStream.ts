@@ -1,39 +1,22 @@
-import type { PDFDict, PDFRef } from "pdf-lib/cjs";
+import type { PDFRef } from "pdf-lib/cjs";
 
-import { type Chunks, limitChunks } from "../bytes/byteSource";
+import { limitChunks } from "../bytes/byteSource";
 import { deflateChunks } from "../bytes/flate";
 import { decodeStream, LEGACY_FILTERS, listFilters } from "../document/filters";
 import { updateDictionary } from "../document/objects";
-import { measureStream, type PdfWriter } from "../document/pdfWriter";
+import { createMemoryStream, type StreamContents } from "../document/streamContents";
 import type { PdfValue } from "../document/pdfValue";
 import { MAX_DECODED_STREAM_BYTES } from "../limits";
-import { collectChunks, readFileChunks, writeTemporaryFile } from "../task/files";
+import { collectChunks } from "../task/files";
 import { type PdfTask, tryOrNull } from "../task/task";
 
 const FILTER_ENTRY_BYTES = "/Filter /FlateDecode\n".length;
 const MIN_COMPRESSIBLE_BYTES = 100;
 
 /** A stream of the input, ready to be written with its contents unchanged. */
-export interface OutputStream {
+export interface OutputStream extends StreamContents {
   source: PdfValue;
-  /** `reference` and `dictionary` use the output's object numbers. */
   reference: PDFRef;
-  dictionary: PDFDict;
-  bodyBytes: number;
-  readBody(): Chunks;
-}
-
-export function measureOutputStream({ dictionary, bodyBytes }: OutputStream): number {
-  return measureStream(dictionary, bodyBytes);
-}
-
-export function writeOutputStream(writer: PdfWriter, stream: OutputStream): Promise<void> {
-  return writer.writeStream(
-    stream.reference,
-    stream.dictionary,
-    stream.bodyBytes,
-    stream.readBody(),
-  );
 }
 
 /**
@@ -69,11 +52,5 @@ export async function compressLosslessly(
     Filter: filter,
     DecodeParms: undefined,
   });
-  return { ...stream, dictionary, bodyBytes: body.length, readBody: () => [body] };
-}
-
-/** Moves the body of `stream` from memory to a temporary file. */
-export async function moveBodyToDisk(task: PdfTask, stream: OutputStream): Promise<OutputStream> {
-  const uri = await writeTemporaryFile(task, "bin", stream.readBody());
-  return { ...stream, readBody: () => readFileChunks(task, uri) };
+  return { ...stream, ...createMemoryStream(dictionary, body) };
 }

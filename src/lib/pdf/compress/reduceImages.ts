@@ -1,4 +1,5 @@
 import type { Page } from "../document/pages";
+import { moveStreamToDisk } from "../document/streamContents";
 import { getLongEdgeAtArea, getLongEdgeAtDpi } from "../geometry";
 import { DECODED_PIXEL_BUDGET } from "../limits";
 import { SearchImage } from "../search/searchImage";
@@ -8,7 +9,7 @@ import type { ProgressReporter } from "../task/progress";
 import type { PdfTask } from "../task/task";
 import { type Candidate, measureCandidate } from "./candidates";
 import type { ObjectCopier } from "./objectCopier";
-import { compressLosslessly, moveBodyToDisk, type OutputStream } from "./outputStream";
+import { compressLosslessly, type OutputStream } from "./outputStream";
 import { findPlacements, type Placement } from "./placements";
 import { createImageEncoder, type ReencodedImage } from "./reencodeImage";
 
@@ -45,7 +46,9 @@ async function compressWithinBudget(task: PdfTask, originals: Candidate[], budge
   async function compressStream(stream: OutputStream): Promise<OutputStream> {
     if (remainingBytes <= 0) return stream;
     const compressed = await compressLosslessly(task, stream, remainingBytes);
-    return compressed === stream ? stream : moveBodyToDisk(task, compressed);
+    return compressed === stream
+      ? stream
+      : { ...stream, ...(await moveStreamToDisk(task, compressed)) };
   }
 
   const candidates: Candidate[] = [];

@@ -10,7 +10,7 @@ import type { ProgressReporter } from "../task/progress";
 import { type PdfTask, tryOrNull } from "../task/task";
 import { findCandidates, listReplacedStreams, measureCandidate } from "./candidates";
 import { ObjectCopier } from "./objectCopier";
-import { compressLosslessly, type OutputStream, writeOutputStream } from "./outputStream";
+import { compressLosslessly, type OutputStream } from "./outputStream";
 import { type ReducedImage, reduceImages, type Reduction } from "./reduceImages";
 import { writeReencodedImage } from "./reencodeImage";
 
@@ -36,13 +36,10 @@ async function isPdfA1(task: PdfTask, { reader }: PdfDocument): Promise<boolean>
   return bytes !== null && PDF_A_1_PATTERN.test(decodeLatin1(bytes));
 }
 
-async function writeImage(
-  task: PdfTask,
-  writer: PdfWriter,
-  { candidate, reencoded }: ReducedImage,
-) {
-  if (reencoded) return writeReencodedImage(task, writer, candidate, reencoded);
-  for (const stream of listReplacedStreams(candidate)) await writeOutputStream(writer, stream);
+async function writeImage(writer: PdfWriter, { candidate, reencoded }: ReducedImage) {
+  if (reencoded) return writeReencodedImage(writer, candidate, reencoded);
+  for (const stream of listReplacedStreams(candidate))
+    await writer.writeStream(stream.reference, stream);
 }
 
 /**
@@ -71,7 +68,7 @@ export async function rewritePdf(
       const type = original.source.get("Type").asName();
       const stream =
         isArchival && type === "Metadata" ? original : await compressLosslessly(task, original);
-      await writeOutputStream(writer, stream);
+      await writer.writeStream(stream.reference, stream);
       if (type === "EmbeddedFile") attachmentBytes += stream.bodyBytes;
       return stream.bodyBytes;
     }
@@ -98,7 +95,7 @@ export async function rewritePdf(
     });
     for (const [index, image] of images.entries()) {
       progress.reportWriting(index / images.length);
-      await writeImage(task, writer, image);
+      await writeImage(writer, image);
     }
 
     const outputBytes = await writer.finishFile(trailer);

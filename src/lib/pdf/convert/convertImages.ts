@@ -1,7 +1,7 @@
 import { COMPRESSION_STEPS, type Step } from "../search/steps";
 import { findStep } from "../search/stepSearch";
 import { createProgressReporter, SEARCH_WEIGHTS, SINGLE_PASS_WEIGHTS } from "../task/progress";
-import { runTask } from "../task/task";
+import { runJobTask } from "../task/task";
 import type { ConversionRequest, PdfContext, PdfResult, PdfServices } from "../types";
 import { getChosenStep, openPageImages } from "./pageImages";
 import { getStructureBytes, writePages } from "./writePages";
@@ -23,7 +23,7 @@ export function convertImagesToPdf(
   context: PdfContext,
   request: ConversionRequest,
 ): Promise<PdfResult> {
-  return runTask(services, context, async (task) => {
+  return runJobTask(services, context, async (task) => {
     const targetBytes = request.targetBytes ?? Infinity;
     const steps = listSteps(request);
     const weights = steps.length > 1 ? SEARCH_WEIGHTS : SINGLE_PASS_WEIGHTS;

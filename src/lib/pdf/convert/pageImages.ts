@@ -1,9 +1,7 @@
-import type { PDFDict } from "pdf-lib/cjs";
-
 import type { Size } from "../../../services/imageCodec";
 import { getLongEdgeAtArea, getLongEdgeAtDpi } from "../geometry";
 import type { EncodedJpeg } from "../images/encodeJpeg";
-import { createJpegDictionary, measureJpegObject } from "../images/imageObject";
+import { createImageObject, type ImageObject, measureImageObject } from "../images/imageObject";
 import { type ConversionOptions, type ImageQuality, MAX_CONVERSION_IMAGE_COUNT } from "../options";
 import { type Encoding, SearchImage } from "../search/searchImage";
 import type { Step } from "../search/steps";
@@ -19,7 +17,7 @@ const MAX_JPEG_EDGE_PIXELS = 65_500;
 
 export interface EncodedPage extends Encoding {
   jpeg: EncodedJpeg;
-  dictionary: PDFDict;
+  imageObject: ImageObject;
   layout: PageLayout;
   rotation: Rotation;
 }
@@ -50,9 +48,9 @@ export async function openPageImages(task: PdfTask, { images, options }: Convers
     const photo = await attributeErrors(task, pageIndex, () => openPhoto(task, uri));
 
     const createPage = (jpeg: EncodedJpeg): EncodedPage => {
-      const dictionary = createJpegDictionary(jpeg);
+      const imageObject = createImageObject(jpeg);
       const layout = computePageLayout(getUprightSize(photo, jpeg), rotation, options);
-      return { jpeg, dictionary, layout, rotation, sizeBytes: measureJpegObject(dictionary, jpeg) };
+      return { jpeg, imageObject, layout, rotation, sizeBytes: measureImageObject(imageObject) };
     };
 
     pageImages.push(

@@ -63,8 +63,8 @@ export async function encodePhoto(task: PdfTask, photo: Photo, settingsList: Jpe
 }
 
 /** Returns the size of `photo` as the codec oriented it, which also reads EXIF in PNG and HEIC. */
-export function getUprightSize(photo: Photo, { header }: EncodedJpeg): Size {
-  const isSquare = header.size.width === header.size.height;
-  const isTransposed = !isSquare && isLandscape(header.size) !== isLandscape(photo.size);
+export function getUprightSize(photo: Photo, { size }: EncodedJpeg): Size {
+  const isSquare = size.width === size.height;
+  const isTransposed = !isSquare && isLandscape(size) !== isLandscape(photo.size);
   return isTransposed ? transposeSize(photo.size) : photo.size;
 }

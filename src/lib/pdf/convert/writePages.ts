@@ -12,7 +12,8 @@ import {
 import { encodeLatin1 } from "../bytes/byteSource";
 import { createDictionary } from "../document/objects";
 import { type PdfFormat, type PdfWriter, writePdf } from "../document/pdfWriter";
-import { writeJpegObject } from "../images/imageObject";
+import { createMemoryStream } from "../document/streamContents";
+import { writeImageObject } from "../images/imageObject";
 import type { ProgressReporter } from "../task/progress";
 import type { PdfTask } from "../task/task";
 import type { EncodedPage } from "./pageImages";
@@ -58,17 +59,17 @@ async function addDictionary(writer: PdfWriter, dictionary: PDFDict): Promise<PD
 
 async function addPage(task: PdfTask, writer: PdfWriter, page: EncodedPage, parent: PDFRef) {
   const image = writer.allocateReference();
-  await writeJpegObject(task, writer, image, page);
+  await writeImageObject(writer, image, page.imageObject);
   task.fileSystem.deleteEntry(page.jpeg.uri);
 
-  const contents = writer.allocateReference();
   const operators = [
     pushGraphicsState(),
     createImageTransform(page),
     drawObject(IMAGE_NAME),
     popGraphicsState(),
   ];
-  await writer.writeStreamBytes(contents, createDictionary({}), encodeLatin1(operators.join("\n")));
+  const body = encodeLatin1(operators.join("\n"));
+  const contents = await writer.addStream(createMemoryStream(createDictionary({}), body));
 
   const { width, height } = page.layout.pageSize;
   return addDictionary(

@@ -1,21 +1,19 @@
-import { PDFDict, PDFName, type PDFObject, PDFObjectParser } from "pdf-lib/cjs";
-import ByteStream from "pdf-lib/cjs/core/parser/ByteStream";
+import { PDFDict, PDFName, type PDFObject, PDFParser } from "pdf-lib/cjs";
 
 import { encodeLatin1 } from "../bytes/byteSource";
 import { MAX_NESTING_DEPTH } from "../limits";
-import { pdfObjects } from "./objects";
 import { getMatchEnd, matchFrom } from "./syntax";
 
 const NAME_PATTERN = /\/[^\0\t\n\f\r ()<>[\]{}/%]*/y;
 const NAME_ESCAPE_PATTERN = /#[\da-f]{2}/gi;
 const NUMBER_PATTERN = /[-+.\d]+/y;
 
-class ObjectParser extends PDFObjectParser {
+class ObjectParser extends PDFParser {
   private readonly text: string;
   private depth = 0;
 
   constructor(text: string) {
-    super(ByteStream.of(encodeLatin1(text)), pdfObjects);
+    super(encodeLatin1(text));
     this.text = text;
   }
 

@@ -1,7 +1,7 @@
 import { type PDFDict, PDFRef } from "pdf-lib/cjs";
 
 import type { FileWriter } from "../../../services/fileSystem";
-import { type Chunks, concatenateChunks, encodeLatin1 } from "../bytes/byteSource";
+import { concatenateChunks, encodeLatin1 } from "../bytes/byteSource";
 import { deflateChunks } from "../bytes/flate";
 import { collectChunks } from "../task/files";
 import type { PdfTask } from "../task/task";
@@ -12,6 +12,7 @@ import {
   STREAM_FORMAT_ENTRIES,
 } from "./crossReferenceFormat";
 import { createDictionary, updateDictionary } from "./objects";
+import { createMemoryStream, type StreamContents } from "./streamContents";
 
 const WRITE_BUFFER_BYTES = 65_536;
 const OBJECTS_PER_STREAM = 500;
@@ -31,7 +32,7 @@ function formatStreamStart(objectNumber: number, dictionary: PDFDict, bodyBytes:
 }
 
 /** Returns an upper bound on the bytes that `writeStream` adds to the file. */
-export function measureStream(dictionary: PDFDict, bodyBytes: number): number {
+export function measureStream({ dictionary, bodyBytes }: StreamContents): number {
   const start = formatStreamStart(LARGEST_OBJECT_NUMBER, dictionary, bodyBytes);
   return start.length + bodyBytes + STREAM_END.length;
 }
@@ -44,8 +45,8 @@ export class PdfWriter {
   /** By object number. Null until the object is written. */
   private readonly locations: (ObjectLocation | null)[] = [null];
   private readonly unpackedObjects: { objectNumber: number; text: string }[] = [];
-  private readonly bufferedChunks: Uint8Array[] = [];
-  private flushedBytes = 0;
+  private readonly buffer = new Uint8Array(WRITE_BUFFER_BYTES);
+  private bufferedBytes = 0;
   private sizeBytes = 0;
 
   constructor(task: PdfTask, file: FileWriter, format: PdfFormat) {
@@ -74,18 +75,20 @@ export class PdfWriter {
     }
   }
 
-  async writeStream(reference: PDFRef, dictionary: PDFDict, bodyBytes: number, body: Chunks) {
+  async writeStream(reference: PDFRef, { dictionary, bodyBytes, readBody }: StreamContents) {
     this.locations[reference.objectNumber] = { type: "file", offset: this.sizeBytes };
     this.appendText(formatStreamStart(reference.objectNumber, dictionary, bodyBytes));
-    for (const chunk of body) {
+    for (const chunk of readBody()) {
       this.appendBytes(chunk);
       await this.task.yieldIfDue();
     }
     this.appendText(STREAM_END);
   }
 
-  writeStreamBytes(reference: PDFRef, dictionary: PDFDict, body: Uint8Array): Promise<void> {
-    return this.writeStream(reference, dictionary, body.length, [body]);
+  async addStream(stream: StreamContents): Promise<PDFRef> {
+    const reference = this.allocateReference();
+    await this.writeStream(reference, stream);
+    return reference;
   }
 
   /** Returns the size of the finished file, without the streams that are still to be written. */
@@ -131,7 +134,7 @@ export class PdfWriter {
       this.task,
       deflateChunks([encodeLatin1(offsetTable + values)]),
     );
-    await this.writeStreamBytes(reference, dictionary, body);
+    await this.writeStream(reference, createMemoryStream(dictionary, body));
   }
 
   private async formatEnding(trailer: PDFDict): Promise<Uint8Array> {
@@ -158,15 +161,21 @@ export class PdfWriter {
     this.appendBytes(encodeLatin1(text));
   }
 
+  /** Small writes are batched, because each one is a native call. */
   private appendBytes(bytes: Uint8Array): void {
-    this.bufferedChunks.push(bytes);
+    if (this.bufferedBytes + bytes.length > WRITE_BUFFER_BYTES) this.flushBuffer();
+    if (bytes.length > WRITE_BUFFER_BYTES) {
+      this.file.writeBytes(bytes);
+    } else {
+      this.buffer.set(bytes, this.bufferedBytes);
+      this.bufferedBytes += bytes.length;
+    }
     this.sizeBytes += bytes.length;
-    if (this.sizeBytes - this.flushedBytes >= WRITE_BUFFER_BYTES) this.flushBuffer();
   }
 
   private flushBuffer(): void {
-    this.file.writeBytes(concatenateChunks(this.bufferedChunks.splice(0)));
-    this.flushedBytes = this.sizeBytes;
+    if (this.bufferedBytes > 0) this.file.writeBytes(this.buffer.slice(0, this.bufferedBytes));
+    this.bufferedBytes = 0;
   }
 }
 

@@ -1,15 +1,16 @@
-import type { ByteSource } from "../bytes/byteSource";
+import type { Size } from "../../../services/imageCodec";
+import type { ByteSource, Chunks } from "../bytes/byteSource";
 import { sumBy } from "../collections";
-import { readFile } from "../task/files";
+import { readFile, readFileChunks } from "../task/files";
 import type { PdfTask } from "../task/task";
 import { type ImageFile, processImage } from "./decodedImages";
 import { isSrgbProfile } from "./iccProfile";
 import {
   isJpegComplete,
-  type JpegHeader,
   listImageSegments,
   readIccProfile,
   readJpegHeader,
+  stripJpegMetadata,
 } from "./jpeg";
 
 export interface JpegSettings {
@@ -21,23 +22,27 @@ export const THUMBNAIL_SETTINGS: JpegSettings = { maxEdgePixels: 480, quality: 0
 
 export interface EncodedJpeg {
   uri: string;
-  header: JpegHeader;
-  /** The size without metadata, as it is embedded. */
-  bodyBytes: number;
+  size: Size;
+  componentCount: number;
   /** The profile of an RGB output that is not sRGB. */
   iccProfile: Uint8Array | null;
+  /** The body is the file without its metadata. */
+  bodyBytes: number;
+  readBody(): Chunks;
 }
 
-function describeJpeg(uri: string, source: ByteSource): EncodedJpeg {
+function describeOutput(task: PdfTask, uri: string, source: ByteSource): EncodedJpeg {
   // Android ignores a failure of its encoder.
   if (!isJpegComplete(source)) throw new Error(`codec output ${uri} is truncated`);
   const header = readJpegHeader(source);
   const profile = header.componentCount === 3 ? readIccProfile(source, header) : null;
   return {
     uri,
-    header,
-    bodyBytes: sumBy(listImageSegments(header), ({ start, end }) => end - start),
+    size: header.size,
+    componentCount: header.componentCount,
     iccProfile: profile && !isSrgbProfile(profile) ? profile : null,
+    bodyBytes: sumBy(listImageSegments(header), ({ start, end }) => end - start),
+    readBody: () => readFileChunks(task, uri, (file) => stripJpegMetadata(file, header)),
   };
 }
 
@@ -52,7 +57,7 @@ export function encodeJpegs(task: PdfTask, file: ImageFile, settingsList: JpegSe
     for (const { maxEdgePixels, quality } of settingsList) {
       await image.reduceTo(maxEdgePixels);
       const uri = await image.encode({ format: "jpeg", quality });
-      jpegs.push(await readFile(task, uri, (source) => describeJpeg(uri, source)));
+      jpegs.push(await readFile(task, uri, (source) => describeOutput(task, uri, source)));
     }
     return jpegs;
   });

@@ -1,12 +1,10 @@
-import { type PDFDict, PDFName, type PDFRef } from "pdf-lib/cjs";
+import type { PDFRef } from "pdf-lib/cjs";
 
 import type { Size } from "../../../services/imageCodec";
-import { createDictionary, pdfObjects, updateDictionary } from "../document/objects";
+import { createDictionary, updateDictionary } from "../document/objects";
 import { measureStream, type PdfWriter } from "../document/pdfWriter";
-import { readFile } from "../task/files";
-import type { PdfTask } from "../task/task";
+import { createMemoryStream, type StreamContents } from "../document/streamContents";
 import type { EncodedJpeg } from "./encodeJpeg";
-import { stripJpegMetadata } from "./jpeg";
 
 const DEVICE_COLOR_SPACES: Record<number, string> = {
   1: "DeviceGray",
@@ -17,6 +15,11 @@ const DEVICE_COLOR_SPACES: Record<number, string> = {
 const INVERTED_CMYK_DECODE = [1, 0, 1, 0, 1, 0, 1, 0];
 /** The profile's stream syntax, its cross-reference entry and the reference to it. */
 const PROFILE_OVERHEAD_BYTES = 120;
+
+/** An image XObject. Its ICC profile, if any, replaces the dictionary's color space. */
+export interface ImageObject extends StreamContents {
+  iccProfile: Uint8Array | null;
+}
 
 /** Returns the entries of 8-bit samples of `size`, and deletes those of an earlier encoding. */
 export function describeNewPixels({ width, height }: Size) {
@@ -29,45 +32,36 @@ export function describeNewPixels({ width, height }: Size) {
   };
 }
 
-/** Describes `jpeg` by its own header: the codec chooses the number of components. */
-export function createJpegDictionary(
-  { header }: EncodedJpeg,
-  base = createDictionary({}),
-): PDFDict {
-  return updateDictionary(base, {
+/** Describes `jpeg` by its own header, as the codec chooses the number of components. */
+export function createImageObject(
+  jpeg: EncodedJpeg,
+  otherEntries = createDictionary({}),
+): ImageObject {
+  const { size, componentCount, iccProfile, bodyBytes, readBody } = jpeg;
+  const dictionary = updateDictionary(otherEntries, {
     Type: "XObject",
     Subtype: "Image",
-    ...describeNewPixels(header.size),
-    ColorSpace: DEVICE_COLOR_SPACES[header.componentCount],
-    Decode: header.componentCount === 4 ? INVERTED_CMYK_DECODE : undefined,
+    ...describeNewPixels(size),
+    ColorSpace: DEVICE_COLOR_SPACES[componentCount],
+    Decode: componentCount === 4 ? INVERTED_CMYK_DECODE : undefined,
     Filter: "DCTDecode",
   });
+  return { dictionary, iccProfile, bodyBytes, readBody };
 }
 
-/** Returns an upper bound on the bytes that `writeJpegObject` adds to the file. */
-export function measureJpegObject(dictionary: PDFDict, jpeg: EncodedJpeg): number {
-  const { iccProfile, bodyBytes } = jpeg;
-  const profileBytes = iccProfile ? iccProfile.length + PROFILE_OVERHEAD_BYTES : 0;
-  return measureStream(dictionary, bodyBytes) + profileBytes;
+/** Returns an upper bound on the bytes that `writeImageObject` adds to the file. */
+export function measureImageObject(image: ImageObject): number {
+  const profileBytes = image.iccProfile ? image.iccProfile.length + PROFILE_OVERHEAD_BYTES : 0;
+  return measureStream(image) + profileBytes;
 }
 
-export async function writeJpegObject(
-  task: PdfTask,
-  writer: PdfWriter,
-  reference: PDFRef,
-  { dictionary, jpeg }: { dictionary: PDFDict; jpeg: EncodedJpeg },
-): Promise<void> {
-  if (jpeg.iccProfile) {
-    const profileReference = writer.allocateReference();
-    await writer.writeStreamBytes(profileReference, createDictionary({ N: 3 }), jpeg.iccProfile);
-    dictionary.set(PDFName.of("ColorSpace"), pdfObjects.obj(["ICCBased", profileReference]));
+export async function writeImageObject(writer: PdfWriter, reference: PDFRef, image: ImageObject) {
+  let { dictionary } = image;
+  if (image.iccProfile) {
+    const profile = await writer.addStream(
+      createMemoryStream(createDictionary({ N: 3 }), image.iccProfile),
+    );
+    dictionary = updateDictionary(dictionary, { ColorSpace: ["ICCBased", profile] });
   }
-  await readFile(task, jpeg.uri, (source) =>
-    writer.writeStream(
-      reference,
-      dictionary,
-      jpeg.bodyBytes,
-      stripJpegMetadata(source, jpeg.header),
-    ),
-  );
+  await writer.writeStream(reference, { ...image, dictionary });
 }

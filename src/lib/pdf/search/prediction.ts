@@ -4,12 +4,21 @@ import type { SearchImage } from "./searchImage";
 import type { Step } from "./steps";
 
 const SAMPLE_COUNT = 4;
+/** A detailed photo at quality 0.8. */
+const TYPICAL_BYTES_PER_PIXEL = 0.15;
 
 export interface Prediction {
   /** The exact total of the images that are measured at the step. */
   measuredBytes: number;
   /** The estimated total of the others. */
   estimatedBytes: number;
+}
+
+/** Returns a rough size at a step of high quality, without encoding anything. */
+export function guessBytes(images: SearchImage[], step: Step): number {
+  return sumBy(images, (image) =>
+    Math.min(image.maxBytes, image.getPixelCount(step) * TYPICAL_BYTES_PER_PIXEL),
+  );
 }
 
 /** Returns images at even intervals of the source bytes, so that large ones are more likely. */

@@ -2,7 +2,7 @@ import { findMaxBy, sumBy } from "../collections";
 import { runWithinPixelBudget } from "../task/pixelBudget";
 import type { ProgressReporter } from "../task/progress";
 import type { PdfTask } from "../task/task";
-import { predictBytes, selectSamples } from "./prediction";
+import { guessBytes, predictBytes, selectSamples } from "./prediction";
 import type { SearchImage } from "./searchImage";
 import type { Step } from "./steps";
 
@@ -74,11 +74,21 @@ async function selectCandidates(task: PdfTask, search: StepSearch, completeStep?
  * ruled out by mistake becomes a candidate of the next pass.
  */
 export async function findStep(task: PdfTask, search: StepSearch): Promise<Step> {
-  const { images, steps } = search;
+  const { images, steps, budgetBytes } = search;
+  const getTotalBytes = (step: Step) => sumBy(images, (image) => image.getOutputBytes(step));
   const isComplete = (step: Step) => images.every((image) => image.isMeasured(step));
-  if (steps.length > 1 && search.budgetBytes > 0) await measureSamples(search);
 
-  let candidates = await selectCandidates(task, search);
+  // A generous budget needs no samples.
+  const [firstStep] = steps;
+  let completeStep: Step | undefined;
+  if (firstStep && guessBytes(images, firstStep) <= budgetBytes) {
+    await runPass(search, [firstStep]);
+    if (getTotalBytes(firstStep) <= budgetBytes) return firstStep;
+    completeStep = firstStep;
+  }
+  if (steps.length > 1 && budgetBytes > 0) await measureSamples(search);
+
+  let candidates = await selectCandidates(task, search, completeStep);
   while (candidates[0]) {
     if (isComplete(candidates[0])) return candidates[0];
     await runPass(search, candidates);
@@ -87,7 +97,7 @@ export async function findStep(task: PdfTask, search: StepSearch): Promise<Step>
 
   const lastSteps = steps.slice(-1);
   if (!lastSteps.every(isComplete)) await runPass(search, lastSteps);
-  const getTotalBytes = (step: Step) => sumBy(images, (image) => image.getOutputBytes(step));
+
   const smallestStep = findMaxBy(steps.filter(isComplete), (step) => -getTotalBytes(step));
   if (!smallestStep) throw new Error("steps is empty");
   return smallestStep;

@@ -22,10 +22,15 @@ export async function readFile<Result>(
   }
 }
 
-export function* readFileChunks(task: PdfTask, uri: string): Chunks {
+/** Keeps the file at `uri` open while the chunks are iterated. */
+export function* readFileChunks(
+  task: PdfTask,
+  uri: string,
+  selectChunks: (source: ByteSource) => Chunks = readChunks,
+): Chunks {
   const reader = task.fileSystem.openReader(uri);
   try {
-    yield* readChunks(reader);
+    yield* selectChunks(reader);
   } finally {
     reader.close();
   }

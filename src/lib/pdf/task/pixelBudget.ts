@@ -1,6 +1,7 @@
 import { DECODED_PIXEL_BUDGET } from "../limits";
 
-const MAX_CONCURRENCY = 4;
+/** A decoder needs working memory beyond its output, so even small outputs are limited. */
+const MAX_CONCURRENCY = 2;
 
 /**
  * Runs `action` on `items` in order, as many at a time as fit in DECODED_PIXEL_BUDGET. After a

@@ -17,7 +17,7 @@ export interface PdfTask extends Pick<PdfServices, "fileSystem" | "imageCodec"> 
   yieldIfDue(): Promise<void>;
 }
 
-function createYielder(services: PdfServices, signal: AbortSignal): PdfTask["yieldIfDue"] {
+function createYielder(services: PdfServices): () => Promise<void> | null {
   let sliceStartMs = Date.now();
   // Concurrent callers share one yield, and so one time slice.
   let pendingYield: Promise<void> | null = null;
@@ -28,10 +28,8 @@ function createYielder(services: PdfServices, signal: AbortSignal): PdfTask["yie
     pendingYield = null;
   }
 
-  return async () => {
-    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) await (pendingYield ??= startNextSlice());
-    throwIfCancelled(signal);
-  };
+  return () =>
+    Date.now() - sliceStartMs < TIME_SLICE_MS ? null : (pendingYield ??= startNextSlice());
 }
 
 /** Throws when `error` is due to cancellation or a full disk, and so is no fault of the input. */
@@ -51,6 +49,7 @@ export async function runTask<Result>(
 ): Promise<Result> {
   const temporaryUris = new Set<string>();
   const keptUris: string[] = [];
+  const yieldIfDue = createYielder(services);
   const task: PdfTask = {
     fileSystem: services.fileSystem,
     imageCodec: services.imageCodec,
@@ -64,7 +63,10 @@ export async function runTask<Result>(
       keptUris.push(uri);
       return uri;
     },
-    yieldIfDue: createYielder(services, context.signal),
+    async yieldIfDue() {
+      await yieldIfDue();
+      throwIfCancelled(context.signal);
+    },
   };
 
   try {
@@ -77,8 +79,22 @@ export async function runTask<Result>(
     rethrowIfFatal(task, error);
     throw error;
   } finally {
-    temporaryUris.forEach((uri) => services.fileSystem.deleteEntry(uri));
+    for (const uri of temporaryUris) {
+      services.fileSystem.deleteEntry(uri);
+      await yieldIfDue();
+    }
   }
+}
+
+/** Like `runTask`, and then deletes the copies of the user's images that the codec has cached. */
+export function runJobTask<Result>(
+  services: PdfServices,
+  context: PdfContext,
+  action: (task: PdfTask) => Promise<Result>,
+): Promise<Result> {
+  return runTask(services, context, (task) =>
+    action(task).finally(() => task.imageCodec.clearCache()),
+  );
 }
 
 /** Returns null when `action` fails because of its input. */
