@@ -22,7 +22,7 @@ export function createMemoryContentRepository(drafts: ContentDrafts): ContentRep
     ...posts.flatMap((post) => [post.coverImage, ...post.bodyImages]),
   ];
 
-  function listNewest<Draft extends { date?: Date }>(entries: Draft[], limit: number) {
+  function listNewestRecords<Draft extends { date?: Date }>(entries: Draft[], limit: number) {
     return entries
       .map((entry) => ({ ...entry, publishedAt: entry.date ?? createdAt }))
       .sort((first, second) => second.publishedAt.getTime() - first.publishedAt.getTime())
@@ -30,8 +30,8 @@ export function createMemoryContentRepository(drafts: ContentDrafts): ContentRep
   }
 
   return {
-    listGalleryItems: async (limit) => listNewest(galleryItems, limit),
-    listPosts: async (limit) => listNewest(posts, limit),
+    listGalleryItems: async (limit) => listNewestRecords(galleryItems, limit),
+    listPosts: async (limit) => listNewestRecords(posts, limit),
     readImage: async (imageId, variant) =>
       images.find((image) => image.id === imageId)?.variants[variant],
     checkHealth: async () => undefined,

@@ -17,7 +17,7 @@ export interface RateLimiter {
   consumePoints(clientAddress: string, points: number): Promise<void>;
 }
 
-export type CounterOptions = { keyPrefix: string; points: number; duration: number };
+type CounterOptions = { keyPrefix: string; points: number; duration: number };
 
 type RateLimiterOptions = {
   createCounter: (options: CounterOptions) => RateLimiterAbstract;

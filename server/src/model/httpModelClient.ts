@@ -18,7 +18,7 @@ const FAILURE_PRIORITY: ApiErrorCode[] = [
 /** A client for the OpenAI-compatible HTTP protocol. */
 export function createHttpModelClient(config: ModelConfig, logger: BaseLogger): ModelClient {
   /** Moderates `prompt`, then runs `operation`, both within MODEL_TIMEOUT_MS. */
-  async function runModerated<Result>(
+  async function runWithModeration<Result>(
     prompt: string,
     callerSignal: AbortSignal,
     operation: (signal: AbortSignal) => Promise<Result>,
@@ -38,7 +38,7 @@ export function createHttpModelClient(config: ModelConfig, logger: BaseLogger): 
   return {
     async generateImages(request, callerSignal) {
       const counts = splitImageCount(request.count, config.IMAGES_PER_REQUEST);
-      const results = await runModerated(request.prompt, callerSignal, (signal) =>
+      const results = await runWithModeration(request.prompt, callerSignal, (signal) =>
         Promise.allSettled(
           counts.map((count) => requestImages(config, { ...request, count }, signal)),
         ),
@@ -58,7 +58,9 @@ export function createHttpModelClient(config: ModelConfig, logger: BaseLogger): 
     },
 
     enhancePrompt: (prompt, callerSignal) =>
-      runModerated(prompt, callerSignal, (signal) => requestEnhancedPrompt(config, prompt, signal)),
+      runWithModeration(prompt, callerSignal, (signal) =>
+        requestEnhancedPrompt(config, prompt, signal),
+      ),
   };
 }
 

@@ -26,7 +26,7 @@ export async function readImageFile(filePath: string): Promise<EncodedImage> {
   const bytes = await readSourceFile(filePath, MAX_IMAGE_FILE_BYTES);
   return encodeImage(bytes).catch((cause: Error) => {
     // libvips reports every loader that it tried. The last line has the reason.
-    const reason = cause.message.split("\n").at(-1);
+    const reason = cause.message.trim().split("\n").at(-1);
     throw new InputError(
       `${filePath}: cannot be decoded; export it as JPEG, PNG or WebP (${reason})`,
     );
