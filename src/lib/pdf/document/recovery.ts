@@ -13,7 +13,7 @@ const MAX_WINDOW_BYTES = 65_536;
 /** Longer than any match, so that none is lost between two windows. */
 const WINDOW_OVERLAP_BYTES = 64;
 const OBJECT_OR_TRAILER_PATTERN = /\d{1,10}\s{1,4}\d{1,5}\s{0,4}obj|trailer(?=\s{0,8}<<)/;
-const STREAM_END_PATTERN = /(?:\r\n|\r|\n)?endstream/;
+const STREAM_KEYWORD_PATTERN = /(?:\r\n|\r|\n)?endstream|>>\s{0,8}stream/;
 
 /** Returns the first match of `pattern` at or after `start`, or null. */
 async function searchSource(task: PdfTask, source: ByteSource, start: number, pattern: RegExp) {
@@ -28,7 +28,10 @@ async function searchSource(task: PdfTask, source: ByteSource, start: number, pa
   return null;
 }
 
-/** Trusts a direct Length that leads to endstream, and otherwise searches for that keyword. */
+/**
+ * Trusts a direct Length that leads to endstream, and otherwise searches for that keyword. An
+ * uncompressed PDF attachment has streams of its own, so the search counts their nesting.
+ */
 async function measureBody(
   task: PdfTask,
   source: ByteSource,
@@ -38,9 +41,13 @@ async function measureBody(
   const body = sliceStreamBody(source, offset, dictionary.get("Length").asNumber());
   if (body) return body.sizeBytes;
 
-  const streamEnd = await searchSource(task, source, offset, STREAM_END_PATTERN);
-  if (!streamEnd) throw new Error(`stream at offset ${offset} is truncated`);
-  return streamEnd.offset - offset;
+  for (let depth = 1, nextOffset = offset; ;) {
+    const keyword = await searchSource(task, source, nextOffset, STREAM_KEYWORD_PATTERN);
+    if (!keyword) throw new Error(`stream at offset ${offset} is truncated`);
+    depth += keyword.text.endsWith("endstream") ? -1 : 1;
+    if (depth === 0) return keyword.offset - offset;
+    nextOffset = keyword.offset + keyword.text.length;
+  }
 }
 
 /** Adds the objects inside object streams, unless the file redefines them later. */

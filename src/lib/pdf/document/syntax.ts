@@ -6,7 +6,7 @@
 const STRING_TOKEN_PATTERN = /\\[^]|[()]/g;
 /** A string, a comment, a keyword that is not the end of a name, or the next object's header. */
 const BOUNDARY_PATTERN =
-  /\(|%[^\r\n]*|(?:stream(?=[\r\n ])|endobj)(?<!\/[^\0\t\n\f\r ()<>[\]/]{0,127})|\b\d{1,10} \d{1,5} obj\b/g;
+  /\(|%[^\r\n]*|(?:stream(?=[\r\n ])|endobj|\bxref)(?<!\/[^\0\t\n\f\r ()<>[\]/]{0,127})|\b\d{1,10} \d{1,5} obj\b/g;
 const REFERENCE_PATTERN = /\(|\b(\d{1,10})[\0\t\n\f\r ]+\d{1,5}[\0\t\n\f\r ]*R\b/g;
 
 export function matchFrom(pattern: RegExp, text: string, index: number): RegExpExecArray | null {

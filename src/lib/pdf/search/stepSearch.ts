@@ -68,6 +68,10 @@ async function selectCandidates(task: PdfTask, search: StepSearch, completeStep?
   return candidates;
 }
 
+function getTotalBytes(images: SearchImage[], step: Step): number {
+  return sumBy(images, (image) => image.getOutputBytes(step));
+}
+
 /**
  * Returns the first step at which the images fit the budget, or else the smallest. Every image is
  * measured at the returned step. Each pass refines the predictions, so a step that the samples
@@ -75,30 +79,26 @@ async function selectCandidates(task: PdfTask, search: StepSearch, completeStep?
  */
 export async function findStep(task: PdfTask, search: StepSearch): Promise<Step> {
   const { images, steps, budgetBytes } = search;
-  const getTotalBytes = (step: Step) => sumBy(images, (image) => image.getOutputBytes(step));
+  const [firstStep] = steps;
+  if (!firstStep) throw new Error("steps is empty");
   const isComplete = (step: Step) => images.every((image) => image.isMeasured(step));
 
-  // A generous budget needs no samples.
-  const [firstStep] = steps;
-  let completeStep: Step | undefined;
-  if (firstStep && guessBytes(images, firstStep) <= budgetBytes) {
+  // One step, or a generous budget, needs no samples.
+  if (steps.length === 1 || guessBytes(images, firstStep) <= budgetBytes) {
     await runPass(search, [firstStep]);
-    if (getTotalBytes(firstStep) <= budgetBytes) return firstStep;
-    completeStep = firstStep;
+    if (steps.length === 1 || getTotalBytes(images, firstStep) <= budgetBytes) return firstStep;
   }
-  if (steps.length > 1 && budgetBytes > 0) await measureSamples(search);
+  if (budgetBytes > 0) await measureSamples(search);
 
-  let candidates = await selectCandidates(task, search, completeStep);
-  while (candidates[0]) {
-    if (isComplete(candidates[0])) return candidates[0];
-    await runPass(search, candidates);
-    candidates = await selectCandidates(task, search, candidates[0]);
+  for (;;) {
+    const completeSteps = steps.filter(isComplete);
+    const candidates = await selectCandidates(task, search, completeSteps.at(-1));
+    if (candidates[0] && completeSteps.includes(candidates[0])) return candidates[0];
+
+    const passSteps = candidates.length > 0 ? candidates : steps.slice(-1);
+    if (passSteps.every(isComplete)) {
+      return findMaxBy(completeSteps, (step) => -getTotalBytes(images, step)) ?? firstStep;
+    }
+    await runPass(search, passSteps);
   }
-
-  const lastSteps = steps.slice(-1);
-  if (!lastSteps.every(isComplete)) await runPass(search, lastSteps);
-
-  const smallestStep = findMaxBy(steps.filter(isComplete), (step) => -getTotalBytes(step));
-  if (!smallestStep) throw new Error("steps is empty");
-  return smallestStep;
 }
