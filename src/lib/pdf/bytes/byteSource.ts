@@ -72,6 +72,12 @@ export function decodeLatin1(bytes: Uint8Array): string {
 
 export const encodeLatin1: (text: string) => Uint8Array = typedArrayFor;
 
+export function* encodeLatin1Chunks(text: string): Chunks {
+  for (let index = 0; index < text.length; index += FILE_CHUNK_BYTES) {
+    yield encodeLatin1(text.slice(index, index + FILE_CHUNK_BYTES));
+  }
+}
+
 export function readText(source: ByteSource, offset: number, length: number): string {
   return decodeLatin1(source.readBytes(offset, length));
 }

@@ -1,24 +1,38 @@
-import { decodeLatin1 } from "../bytes/byteSource";
-import { readDecodedBytes } from "./filters";
+import { decodeLatin1, limitChunks } from "../bytes/byteSource";
+import { MAX_DECODED_STREAM_BYTES } from "../limits";
+import { decodeStream } from "./filters";
 import type { PdfValue } from "./pdfValue";
 
-export interface ObjectStream {
+const OFFSET_ENTRY_PATTERN = /\b(\d{1,10})\s+(\d+)/g;
+
+interface ObjectStream {
   /** The serialized values, by object number. */
   texts: Map<number, string>;
   decodedBytes: number;
 }
 
-export function readObjectStream(stream: PdfValue): ObjectStream {
-  const text = decodeLatin1(readDecodedBytes(stream));
+/** Yields wherever the caller may pause. */
+export function* readObjectStream(stream: PdfValue): Generator<void, ObjectStream> {
+  let text = "";
+  for (const chunk of limitChunks(decodeStream(stream), MAX_DECODED_STREAM_BYTES)) {
+    text += decodeLatin1(chunk);
+    yield;
+  }
+
   const firstOffset = stream.get("First").asNumber() ?? 0;
-  const entries = [...text.slice(0, firstOffset).matchAll(/\b(\d{1,10})\s+(\d+)/g)]
-    .slice(0, stream.get("N").asNumber())
-    .map((match) => ({ objectNumber: Number(match[1]), start: firstOffset + Number(match[2]) }))
-    .sort((a, b) => a.start - b.start);
+  const objectCount = stream.get("N").asNumber();
+  const entries = [];
+  for (const match of text.slice(0, firstOffset).matchAll(OFFSET_ENTRY_PATTERN)) {
+    if (entries.length === objectCount) break;
+    entries.push({ objectNumber: Number(match[1]), start: firstOffset + Number(match[2]) });
+    yield;
+  }
 
   const texts = new Map<number, string>();
-  entries.forEach(({ objectNumber, start }, index) => {
+  entries.sort((a, b) => a.start - b.start);
+  for (const [index, { objectNumber, start }] of entries.entries()) {
     texts.set(objectNumber, text.slice(start, entries[index + 1]?.start));
-  });
+    yield;
+  }
   return { texts, decodedBytes: text.length };
 }

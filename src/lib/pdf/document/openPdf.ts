@@ -51,6 +51,7 @@ export async function openPdf<Result>(
       try {
         const reader = new PdfReader(source, await loadCrossReference(task, source));
         if (reader.isEncrypted) throw new AppError("encrypted", "the trailer has an Encrypt entry");
+        await reader.preloadLargeObjectStreams(task);
         return await action({ reader, pages: await listPages(task, reader), version, sizeBytes });
       } catch (error) {
         if (error instanceof AppError) throw error;

@@ -2,6 +2,7 @@ import { type PDFDict, PDFName, type PDFObject } from "pdf-lib/cjs";
 
 import type { ByteSource } from "../bytes/byteSource";
 import { MAX_NESTING_DEPTH, MAX_OBJECT_STREAM_TOTAL_BYTES } from "../limits";
+import type { PdfTask } from "../task/task";
 import type { CrossReference, ObjectLocations } from "./crossReference";
 import { readIndirectObject, sliceStreamBody } from "./indirectObject";
 import { parseDictionary, parseObject } from "./objectParser";
@@ -12,6 +13,8 @@ import { scanValue } from "./syntax";
 
 /** The trailer entries that describe the document rather than one cross-reference section. */
 const TRAILER_KEYS = ["Root", "Info", "ID", "Encrypt"];
+
+const LARGE_OBJECT_STREAM_BYTES = 20_000;
 
 /** An unparsed value, or a stream. */
 export type SourceObject = string | FileStream;
@@ -80,20 +83,37 @@ export class PdfReader {
     this.parsedObjects.set(objectNumber, dictionary);
   }
 
-  /** Returns the serialized values in an object stream, by object number. */
-  unpackObjectStream(streamNumber: number): Map<number, string> {
-    const cachedTexts = this.packedTexts.get(streamNumber);
-    if (cachedTexts) return cachedTexts;
+  /** Reads an object stream without blocking the thread, and returns the numbers of its objects. */
+  async preloadObjectStream(task: PdfTask, streamNumber: number): Promise<number[]> {
+    const unpacking = this.unpackObjectStream(streamNumber);
+    while (!unpacking.next().done) await task.yieldIfDue();
+    return [...(this.packedTexts.get(streamNumber)?.keys() ?? [])];
+  }
 
-    const { texts, decodedBytes } = readObjectStream(
-      this.resolveValue(this.loadObject(streamNumber)),
-    );
+  /** `readObject` is synchronous, and would block the thread on a large object stream. */
+  async preloadLargeObjectStreams(task: PdfTask): Promise<void> {
+    const streamNumbers = new Set<number>();
+    this.locations.forEach((location) => {
+      if (location?.type === "packed") streamNumbers.add(location.streamNumber);
+    });
+    for (const streamNumber of streamNumbers) {
+      await task.yieldIfDue();
+      const stream = this.loadObject(streamNumber);
+      const isLarge =
+        stream instanceof FileStream && stream.body.sizeBytes > LARGE_OBJECT_STREAM_BYTES;
+      if (isLarge) await this.preloadObjectStream(task, streamNumber);
+    }
+  }
+
+  private *unpackObjectStream(streamNumber: number): Generator<void> {
+    if (this.packedTexts.has(streamNumber)) return;
+    const stream = this.resolveValue(this.loadObject(streamNumber));
+    const { texts, decodedBytes } = yield* readObjectStream(stream);
     this.objectStreamBytes += decodedBytes;
     if (this.objectStreamBytes > MAX_OBJECT_STREAM_TOTAL_BYTES) {
       throw new Error(`object streams exceed ${MAX_OBJECT_STREAM_TOTAL_BYTES} bytes`);
     }
     this.packedTexts.set(streamNumber, texts);
-    return texts;
   }
 
   private loadObject(objectNumber: number): PDFObject | undefined {
@@ -122,7 +142,9 @@ export class PdfReader {
   }
 
   private readPackedObject(objectNumber: number, streamNumber: number): string {
-    const text = this.unpackObjectStream(streamNumber).get(objectNumber);
+    // Runs the generator to its end without pausing.
+    Array.from(this.unpackObjectStream(streamNumber));
+    const text = this.packedTexts.get(streamNumber)?.get(objectNumber);
     const value = text === undefined ? null : scanValue(`${text}\nendobj`, 0);
     if (!value) throw new Error(`object stream ${streamNumber} lacks object ${objectNumber}`);
     return value.text;

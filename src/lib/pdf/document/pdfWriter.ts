@@ -1,7 +1,7 @@
 import { type PDFDict, PDFRef } from "pdf-lib/cjs";
 
 import type { FileWriter } from "../../../services/fileSystem";
-import { concatenateChunks, encodeLatin1 } from "../bytes/byteSource";
+import { concatenateChunks, encodeLatin1, encodeLatin1Chunks } from "../bytes/byteSource";
 import { deflateChunks } from "../bytes/flate";
 import { collectChunks } from "../task/files";
 import type { PdfTask } from "../task/task";
@@ -132,7 +132,7 @@ export class PdfWriter {
     });
     const body = await collectChunks(
       this.task,
-      deflateChunks([encodeLatin1(offsetTable + values)]),
+      deflateChunks(encodeLatin1Chunks(offsetTable + values)),
     );
     await this.writeStream(reference, createMemoryStream(dictionary, body));
   }

@@ -58,8 +58,8 @@ async function addPackedObjects(
   objectStreams: { streamNumber: number; offset: number }[],
 ): Promise<void> {
   for (const { streamNumber, offset } of objectStreams) {
-    await task.yieldIfDue();
-    [...reader.unpackObjectStream(streamNumber).keys()].forEach((objectNumber, index) => {
+    const objectNumbers = await reader.preloadObjectStream(task, streamNumber);
+    objectNumbers.forEach((objectNumber, index) => {
       const location = locations.get(objectNumber);
       if (location?.type === "file" && location.offset >= offset) return;
       setLocation(locations, objectNumber, { type: "packed", streamNumber, index });
