@@ -14,6 +14,13 @@ function createPreview(page, testInfo) {
 
     pressButton: (name) => page.getByRole("button", { name, exact: true }).last().click(),
 
+    /** Holds the page's clock, so that a slow machine cannot stretch the interval between taps. */
+    async doubleTapButton(name) {
+      await page.clock.setFixedTime(Date.now());
+      await page.getByRole("button", { name, exact: true }).dblclick();
+      await page.clock.setSystemTime(Date.now());
+    },
+
     /** Presses the button called `name` and answers the file dialog that it opens. */
     async pickFiles(name, files) {
       const fileChooserPromise = page.waitForEvent("filechooser");
