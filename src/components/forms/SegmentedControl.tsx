@@ -39,6 +39,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               variant="control"
               color={isSelected ? "text" : "textCaption"}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
             >
               {label}
             </AppText>

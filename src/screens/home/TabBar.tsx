@@ -26,7 +26,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName, route?.params)}
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
+              navigation.navigate(routeName, route?.params);
+            }}
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />

@@ -1,5 +1,7 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { ErrorBanner } from "../../components/feedback/Banner";
@@ -28,6 +30,9 @@ export function RecordList<Item extends { id: string }>({
   skeletonStyle,
   ...listProps
 }: RecordListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
   if (pages.isError) {
     return (
       <ErrorBanner
@@ -49,6 +54,7 @@ export function RecordList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       keyExtractor={(item) => item.id}
       onEndReached={() => pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1.5}
