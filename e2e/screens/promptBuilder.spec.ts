@@ -73,3 +73,13 @@ test("Enhance and the length limit", async ({ page, preview }) => {
   await getField(page, "Extra details").fill("lace curtains moving in the breeze, ".repeat(27));
   await preview.captureScreen("builder-truncated");
 });
+
+test("a prompt offered by the generator", async ({ page, preview }) => {
+  await preview.pressButton("Shuffle");
+  await preview.pressButton("Use in generator");
+  await getField(page, "Prompt").fill("a lighthouse at dusk");
+  await preview.pressButton("Open Prompt Builder");
+  await preview.captureScreen("builder-offered-prompt");
+  await preview.pressButton("Clear all");
+  await preview.captureScreen("builder-clear");
+});

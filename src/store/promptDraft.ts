@@ -1,5 +1,10 @@
 import type { PromptPreset } from "../lib/library/presetRepository";
-import { assemblePrompt, deriveEnhancement, type Enhancement } from "../lib/prompt/assemblePrompt";
+import {
+  assemblePrompt,
+  deriveEnhancement,
+  type Enhancement,
+  splitPrompt,
+} from "../lib/prompt/assemblePrompt";
 import {
   EMPTY_PROMPT_FIELDS,
   type PromptFields,
@@ -15,6 +20,8 @@ interface PromptDraft {
   enhancement: Enhancement | null;
   /** The preset that was last opened or saved. Its record may have been deleted since. */
   presetId: string | null;
+  /** A prompt from the generator, with which the user may replace the fields. */
+  offeredPrompt: string | null;
 }
 
 export function createPromptDraftStore(keyValueStore: KeyValueStore) {
@@ -22,6 +29,7 @@ export function createPromptDraftStore(keyValueStore: KeyValueStore) {
     fields: EMPTY_PROMPT_FIELDS,
     enhancement: null,
     presetId: null,
+    offeredPrompt: null,
   });
 }
 
@@ -29,10 +37,30 @@ export function clearPromptDraft({ promptDraft }: Stores): void {
   promptDraft.setState(promptDraft.getInitialState());
 }
 
+/** An edit also declines the offered prompt. */
+export function setPromptFields({ promptDraft }: Stores, fields: PromptFields): void {
+  promptDraft.setState({ fields, offeredPrompt: null });
+}
+
+export function replaceDraftWithPrompt({ promptDraft }: Stores, prompt: string): void {
+  const fields = { ...EMPTY_PROMPT_FIELDS, ...splitPrompt(prompt) };
+  promptDraft.setState({ ...promptDraft.getInitialState(), fields });
+}
+
+/** Fills an empty draft from `prompt`. A draft with other text is kept, and `prompt` is offered. */
+export function loadPromptIntoBuilder(stores: Stores, prompt: string): void {
+  const { fields, enhancement } = stores.promptDraft.getState();
+  const draftText = assemblePrompt(fields, enhancement).text;
+  if (draftText === "") return replaceDraftWithPrompt(stores, prompt);
+
+  const isNewPrompt = prompt.trim() !== "" && prompt.trim() !== draftText;
+  stores.promptDraft.setState({ offeredPrompt: isNewPrompt ? prompt : null });
+}
+
 export function loadPresetIntoBuilder(stores: Stores, preset: PromptPreset): void {
   const fields = promptFieldsSchema.parse(preset);
   const enhancement = deriveEnhancement(fields, preset.assembled);
-  stores.promptDraft.setState({ fields, enhancement, presetId: preset.id });
+  stores.promptDraft.setState({ fields, enhancement, presetId: preset.id, offeredPrompt: null });
 }
 
 /** Saves the draft under `id`, replacing the preset that has it. */

@@ -1,10 +1,13 @@
 import { MAX_PROMPT_LENGTH } from "../../../contract/limits";
 import { truncateText } from "../text";
-import { CONTROL_NAMES, CONTROL_NOUNS, type PromptFields } from "./promptFields";
+import {
+  CONTROL_NAMES,
+  CONTROL_NOUNS,
+  MAX_NEGATIVE_LENGTH,
+  type PromptFields,
+} from "./promptFields";
 
 export const PART_SEPARATOR = ", ";
-/** Leaves at least half of the prompt to the description. */
-export const MAX_NEGATIVE_LENGTH = 490;
 
 export interface PromptPart {
   field: keyof PromptFields;
@@ -96,4 +99,11 @@ export function deriveEnhancement(fields: PromptFields, assembledText: string): 
   if (assemblePrompt(fields).text === assembledText) return null;
   const text = assembledText.slice(0, assembledText.length - getAvoidClauseLength(fields));
   return { sourceText: getDescription(fields), text };
+}
+
+/** Splits a finished prompt into a subject and, if they fit their field, its negative terms. */
+export function splitPrompt(text: string): Pick<PromptFields, "subject" | "negative"> {
+  const [, subject, negative] = normalizeText(text).match(/^(.+?),? avoid: ?(.+)$/i) ?? [];
+  if (subject && negative && negative.length <= MAX_NEGATIVE_LENGTH) return { subject, negative };
+  return { subject: text.trim(), negative: "" };
 }

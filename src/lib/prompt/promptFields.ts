@@ -16,6 +16,8 @@ export const CONTROL_NOUNS: Record<ControlName, string> = {
 };
 
 export const MAX_PRESET_NAME_LENGTH = 60;
+/** The avoid clause is never cut, so it must leave room for a subject. */
+export const MAX_NEGATIVE_LENGTH = 900;
 
 const controlValueSchema = z.string().nullable();
 
@@ -28,7 +30,7 @@ export const promptFieldsSchema = z.object({
   framing: controlValueSchema,
   palette: controlValueSchema,
   extra: z.string(),
-  negative: z.string(),
+  negative: z.string().max(MAX_NEGATIVE_LENGTH, `Use at most ${MAX_NEGATIVE_LENGTH} characters`),
 });
 
 export type PromptFields = z.infer<typeof promptFieldsSchema>;

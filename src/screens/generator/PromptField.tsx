@@ -9,16 +9,23 @@ import { FieldError } from "../../components/forms/FieldError";
 import { useApp } from "../../hooks/useApp";
 import { useOpenTool } from "../../hooks/useOpenTool";
 import { formatCount } from "../../lib/format";
+import { loadPromptIntoBuilder } from "../../store/promptDraft";
 import { colors, radii } from "../../styles/theme";
 
 /** Has no `maxLength`, which would cut pasted text without a word. */
 export function PromptField({ isCompact }: { isCompact: boolean }) {
-  const { generatorDraft } = useApp().stores;
+  const { stores } = useApp();
+  const { generatorDraft } = stores;
   const prompt = useStore(generatorDraft, (draft) => draft.prompt);
   const openTool = useOpenTool();
   const { length } = prompt.trim();
   const excessLength = length - MAX_PROMPT_LENGTH;
   const isTooShort = length > 0 && length < MIN_PROMPT_LENGTH;
+
+  function openBuilder() {
+    loadPromptIntoBuilder(stores, prompt);
+    openTool("/prompt-builder");
+  }
 
   return (
     <>
@@ -34,11 +41,7 @@ export function PromptField({ isCompact }: { isCompact: boolean }) {
           style={[styles.input, isCompact && styles.compactInput]}
         />
         <View style={styles.footer}>
-          <TextButton
-            label="Open Prompt Builder"
-            icon="color-wand"
-            onPress={() => openTool("/prompt-builder")}
-          />
+          <TextButton label="Open Prompt Builder" icon="color-wand" onPress={openBuilder} />
           <AppText variant="caption" color={excessLength > 0 ? "danger" : "textCaption"} isTabular>
             {isTooShort ? `At least ${MIN_PROMPT_LENGTH}` : `${length} / ${MAX_PROMPT_LENGTH}`}
           </AppText>

@@ -33,8 +33,9 @@ export function PreviewPanel({ prompt, requireSubject }: PreviewPanelProps) {
 
   function renderAction() {
     if (isPending) return <TextButton label="Cancel" icon="stop" onPress={cancelEnhancement} />;
-    if (prompt.isEnhanced)
+    if (prompt.isEnhanced) {
       return <TextButton label="Undo" icon="arrow-undo" onPress={undoEnhancement} />;
+    }
     return (
       <TextButton
         label="Enhance with AI"
@@ -66,7 +67,7 @@ export function PreviewPanel({ prompt, requireSubject }: PreviewPanelProps) {
         <Note
           icon="warning"
           color="primary"
-          text="Cut to fit 1,000 characters. Negative terms are always kept."
+          text="Cut to fit 1,000 characters. Negative terms stay."
         />
       )}
       {prompt.isEnhanced && (

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { BottomBar } from "../../components/common/BottomBar";
@@ -13,39 +13,43 @@ import { copyPrompt } from "../../components/feedback/copyPrompt";
 import { ScreenHeader } from "../../components/navigation/ScreenHeader";
 import { useApp } from "../../hooks/useApp";
 import { useDraftForm } from "../../hooks/useDraftForm";
+import { useIsViewportNarrow } from "../../hooks/useIsViewportNarrow";
+import { useLeaveHandler } from "../../hooks/useLeaveHandler";
 import { useRecordsByIds } from "../../hooks/useLibraryQueries";
 import { useOpenGenerator } from "../../hooks/useOpenTool";
 import { assemblePrompt } from "../../lib/prompt/assemblePrompt";
 import { promptFieldsSchema } from "../../lib/prompt/promptFields";
 import { shuffleFields } from "../../lib/prompt/shuffleFields";
-import { clearPromptDraft } from "../../store/promptDraft";
+import { clearPromptDraft, replaceDraftWithPrompt, setPromptFields } from "../../store/promptDraft";
 import { spacing } from "../../styles/theme";
 import { PreviewPanel } from "./PreviewPanel";
 import { PromptForm } from "./PromptForm";
 import { SavePresetSheet } from "./SavePresetSheet";
 
-/** Below this window width, the main button has room for its label only. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 export function PromptBuilderScreen() {
-  const { stores } = useApp();
+  const { services, stores } = useApp();
   const openGenerator = useOpenGenerator();
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const isViewportNarrow = useIsViewportNarrow();
   const [openSheet, setOpenSheet] = useState<"save" | "clear" | null>(null);
+  const [newPresetId, setNewPresetId] = useState("");
 
-  const { fields, enhancement, presetId } = useStore(stores.promptDraft);
+  const { fields, enhancement, presetId, offeredPrompt } = useStore(stores.promptDraft);
   const openPreset = useRecordsByIds("presets", presetId ? [presetId] : []).data?.[0];
   const prompt = assemblePrompt(fields, enhancement);
   const { control, handleSubmit } = useDraftForm(
     fields,
-    (values) => stores.promptDraft.setState({ fields: values }),
+    (values) => setPromptFields(stores, values),
     { resolver: zodResolver(promptFieldsSchema) },
   );
 
-  function shuffleDraft() {
-    stores.promptDraft.setState({ fields: shuffleFields(fields) });
+  useLeaveHandler(() => stores.promptDraft.setState({ offeredPrompt: null }));
+
+  function openSaveSheet() {
+    setNewPresetId(services.createUuid());
+    setOpenSheet("save");
   }
 
+  const shuffleDraft = () => setPromptFields(stores, shuffleFields(fields));
   const shuffleButton = <RoundButton label="Shuffle" icon="dice-outline" onPress={shuffleDraft} />;
   const footer = (
     <>
@@ -63,11 +67,11 @@ export function PromptBuilderScreen() {
           icon="bookmark-outline"
           variant="secondary"
           layout="stacked"
-          onPress={handleSubmit(() => setOpenSheet("save"))}
+          onPress={handleSubmit(openSaveSheet)}
         />
         <Button
           label="Use in generator"
-          icon={hasRoomForIcon ? "arrow-forward" : undefined}
+          icon={isViewportNarrow ? undefined : "arrow-forward"}
           onPress={handleSubmit(() => openGenerator({ prompt: prompt.text }))}
           style={styles.mainButton}
         />
@@ -82,6 +86,17 @@ export function PromptBuilderScreen() {
       footer={footer}
       contentStyle={styles.content}
     >
+      {offeredPrompt !== null && (
+        <Banner
+          icon="sparkles-outline"
+          message="Replace this draft with your generator prompt?"
+          action={{
+            label: "Replace",
+            icon: "swap-horizontal",
+            onPress: () => replaceDraftWithPrompt(stores, offeredPrompt),
+          }}
+        />
+      )}
       {openPreset && <Banner icon="bookmark" message={`Editing “${openPreset.name}”`} />}
       <PromptForm
         control={control}
@@ -92,6 +107,7 @@ export function PromptBuilderScreen() {
         isOpen={openSheet === "save"}
         onClose={() => setOpenSheet(null)}
         openPreset={openPreset}
+        newPresetId={newPresetId}
         subject={fields.subject}
       />
       <ConfirmSheet

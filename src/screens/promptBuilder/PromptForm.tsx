@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { MAX_PROMPT_LENGTH } from "../../../contract/limits";
 import { TextButton } from "../../components/common/TextButton";
 import { FormTextField } from "../../components/forms/FormTextField";
-import { MAX_NEGATIVE_LENGTH } from "../../lib/prompt/assemblePrompt";
 import { CONTROL_NAMES, type PromptFields } from "../../lib/prompt/promptFields";
 import { spacing } from "../../styles/theme";
 import { ControlPicker } from "./ControlPicker";
+
+/** Exceeds the prompt limit, so pasted text that is too long gets a warning and is not just cut. */
+const MAX_FIELD_LENGTH = 5 * MAX_PROMPT_LENGTH;
 
 interface PromptFormProps {
   control: Control<PromptFields>;
@@ -24,7 +26,7 @@ export function PromptForm({ control, canClear, onClear }: PromptFormProps) {
           name="subject"
           label="Subject"
           placeholder="What is the image of?"
-          maxLength={MAX_PROMPT_LENGTH}
+          maxLength={MAX_FIELD_LENGTH}
           multiline
         />
         {canClear && <TextButton label="Clear all" onPress={onClear} style={styles.clearButton} />}
@@ -39,7 +41,7 @@ export function PromptForm({ control, canClear, onClear }: PromptFormProps) {
         name="extra"
         label="Extra details"
         placeholder="Anything else to include"
-        maxLength={MAX_PROMPT_LENGTH}
+        maxLength={MAX_FIELD_LENGTH}
         multiline
       />
       <FormTextField
@@ -47,7 +49,7 @@ export function PromptForm({ control, canClear, onClear }: PromptFormProps) {
         name="negative"
         label="Negative terms"
         placeholder="What to leave out, such as text"
-        maxLength={MAX_NEGATIVE_LENGTH}
+        maxLength={MAX_FIELD_LENGTH}
         autoCapitalize="none"
       />
     </>

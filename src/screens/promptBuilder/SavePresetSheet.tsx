@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -18,6 +17,8 @@ import { spacing } from "../../styles/theme";
 interface PresetFormProps {
   onClose: () => void;
   openPreset: PromptPreset | undefined;
+  /** Created each time that the sheet opens, so a double tap saves one preset. */
+  newPresetId: string;
   /** The suggested name of a new preset. */
   subject: string;
 }
@@ -30,10 +31,8 @@ export function SavePresetSheet({ isOpen, ...formProps }: PresetFormProps & { is
   );
 }
 
-function PresetForm({ onClose, openPreset, subject }: PresetFormProps) {
+function PresetForm({ onClose, openPreset, newPresetId, subject }: PresetFormProps) {
   const app = useApp();
-  // Fixed while the sheet is open, so a double tap saves one preset.
-  const [newPresetId] = useState(app.services.createUuid);
   const suggestedName = truncateText(capitalizeText(subject.trim()), MAX_PRESET_NAME_LENGTH);
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { name: openPreset?.name ?? suggestedName },

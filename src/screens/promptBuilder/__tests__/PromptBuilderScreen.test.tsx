@@ -59,6 +59,15 @@ test("warns when the prompt is cut", async () => {
   expect(screen.getByText(/^Cut to fit 1,000 characters/)).toBeOnTheScreen();
 });
 
+test("refuses negative terms that leave no room for the subject", async () => {
+  await renderBuilder();
+  await userEvent.paste(screen.getByLabelText("Negative terms"), "a".repeat(901));
+
+  await pressButton("Use in generator");
+
+  expect(await screen.findByText("Use at most 900 characters")).toBeOnTheScreen();
+});
+
 test("Copy puts the assembled prompt on the clipboard", async () => {
   const setStringAsync = jest.spyOn(require("expo-clipboard"), "setStringAsync");
   await renderBuilder();
@@ -84,6 +93,43 @@ test("Clear all empties the fields after confirmation", async () => {
   await pressButton("Clear prompt");
 
   expect(await screen.findByLabelText("Subject")).toHaveDisplayValue("");
+});
+
+describe("with the generator", () => {
+  async function openBuilderWithPrompt(prompt) {
+    await userEvent.paste(await screen.findByLabelText("Prompt"), prompt);
+    await pressButton("Open Prompt Builder");
+  }
+
+  test("an empty draft starts from the generator's prompt", async () => {
+    await renderApp({ route: "/generator" });
+
+    await openBuilderWithPrompt("a red fox, avoid: snow");
+
+    expect(await screen.findByLabelText("Subject")).toHaveDisplayValue("a red fox");
+    expect(screen.getByLabelText("Negative terms")).toHaveDisplayValue("snow");
+  });
+
+  test("the generator's prompt replaces a draft only on request", async () => {
+    await renderBuilder();
+    await pressButton("Use in generator");
+    await openBuilderWithPrompt("a red fox");
+    expect(await screen.findByLabelText("Subject")).toHaveDisplayValue("a cat");
+
+    await pressButton("Replace");
+
+    expect(screen.getByLabelText("Subject")).toHaveDisplayValue("a red fox");
+  });
+
+  test("going back and forth stacks no copy of the builder", async () => {
+    await renderBuilder();
+
+    await pressButton("Use in generator");
+    await pressButton("Open Prompt Builder");
+
+    await findButton("Use in generator");
+    expect(screen.getAllByLabelText("Subject", { includeHiddenElements: true })).toHaveLength(1);
+  });
 });
 
 describe("presets", () => {
