@@ -20,8 +20,8 @@ export const ROW_LIMIT_MESSAGE = `You can compress up to ${MAX_COMPRESSION_FILE_
 export function addPagesWithinLimit(app: AppRuntime, sources: InputSource[]): void {
   if (sources.length === 0) return;
   const { excessCount } = addPages(app, sources);
-  if (excessCount > 0)
-    showErrorToast(`${PAGE_LIMIT_MESSAGE}. ${formatCount(excessCount, "image")} left out`);
+  if (excessCount === 0) return;
+  showErrorToast(`${PAGE_LIMIT_MESSAGE}. ${formatCount(excessCount, "image")} left out`);
 }
 
 /** Adds rows to the compressor in place of its earlier results, and tells how many did not fit. */
@@ -29,8 +29,8 @@ export function addRowsWithinLimit(app: AppRuntime, sources: InputSource[]): voi
   if (sources.length === 0) return;
   void removeRows(app, listSettledRows(app.stores));
   const { excessCount } = addRows(app, sources);
-  if (excessCount > 0)
-    showErrorToast(`${ROW_LIMIT_MESSAGE}. ${formatCount(excessCount, "file")} left out`);
+  if (excessCount === 0) return;
+  showErrorToast(`${ROW_LIMIT_MESSAGE}. ${formatCount(excessCount, "file")} left out`);
 }
 
 /** Returns a function that adds Library images to Images to PDF and opens it. */

@@ -87,7 +87,7 @@ export function removeRows(app: AppRuntime, rows: CompressionRow[]): Promise<voi
   return removeInputs(app, app.stores.compressionDraft, rows, listJobIds(rows));
 }
 
-/** Returns the rows of an ended batch that need no more work. They go when the user moves on. */
+/** Returns the rows of an ended batch that need no more work. */
 export function listSettledRows(stores: Stores): CompressionRow[] {
   const hasRowAtStage = (stage: RowStage) => listRowsAtStages(stores, [stage]).length > 0;
   const hasBatchEnded = hasRowAtStage("finished") && !hasRowAtStage("active");

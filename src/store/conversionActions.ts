@@ -51,7 +51,7 @@ export async function startConversion({ services, stores, jobRunner }: AppRuntim
   });
   conversionDraft.setState({
     jobId: job.id,
-    inputs: inputs.map((page) => ({ ...page, errorCode: null })),
+    inputs: inputs.map((page) => (page.errorCode ? { ...page, errorCode: null } : page)),
   });
   await jobRunner.runBatch([job]);
 }

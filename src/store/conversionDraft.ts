@@ -1,5 +1,5 @@
 import type { ConversionSettingsInput } from "../lib/conversionSettings";
-import type { JobState } from "../lib/jobs/jobStates";
+import { isActiveState, type JobState } from "../lib/jobs/jobStates";
 import type { InputFile } from "../lib/jobs/loadInputFile";
 import type { ImageInspection, Rotation } from "../lib/pdf/types";
 import type { KeyValueStore } from "../services/storage";
@@ -44,13 +44,16 @@ export function setConversionSettings(stores: Stores, settings: ConversionSettin
   stores.conversionDraft.setState({ settings, jobId: null });
 }
 
-export function rotatePage({ conversionDraft }: Stores, page: ConversionPage): void {
+export function rotatePage(stores: Stores, page: ConversionPage): void {
+  if (isActiveState(getConversionState(stores))) return;
+  const { conversionDraft } = stores;
   updateInput(conversionDraft, page.id, { rotation: NEXT_ROTATIONS[page.rotation] });
   conversionDraft.setState({ jobId: null });
 }
 
-export function movePage({ conversionDraft }: Stores, fromIndex: number, toIndex: number): void {
-  if (fromIndex === toIndex) return;
+export function movePage(stores: Stores, fromIndex: number, toIndex: number): void {
+  if (fromIndex === toIndex || isActiveState(getConversionState(stores))) return;
+  const { conversionDraft } = stores;
   const inputs = [...conversionDraft.getState().inputs];
   inputs.splice(toIndex, 0, ...inputs.splice(fromIndex, 1));
   conversionDraft.setState({ inputs, jobId: null });

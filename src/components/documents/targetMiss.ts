@@ -6,7 +6,7 @@ const MISS_REASON_MESSAGES: Record<TargetMissReason, string> = {
   text_and_fonts: "Mostly text and fonts.",
   attachments: "Mostly attached files.",
   kept_images: "Its pictures can't be shrunk safely.",
-  lowest_quality: "Any smaller would be hard to read.",
+  lowest_quality: "Already at lowest quality.",
 };
 
 /** Names the missed target and, when it is known, the reason. Null when no target was missed. */

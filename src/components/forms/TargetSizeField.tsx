@@ -24,25 +24,13 @@ interface TargetSizeFieldProps {
   label: string;
   value: TargetSizeInput;
   onChange: (value: TargetSizeInput) => void;
-  onFocusChange?: (isFocused: boolean) => void;
   errorMessage: string | undefined;
 }
 
-export function TargetSizeField({
-  label,
-  value,
-  onChange,
-  onFocusChange,
-  errorMessage,
-}: TargetSizeFieldProps) {
+export function TargetSizeField({ label, value, onChange, errorMessage }: TargetSizeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const isViewportShort = useIsViewportShort();
   const targetBytes = targetSizeSchema.safeParse(value).data;
-
-  function handleFocusChange(hasFocus: boolean) {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
-  }
 
   return (
     <View style={styles.field}>
@@ -55,8 +43,8 @@ export function TargetSizeField({
             label={label}
             value={value.text}
             onChangeText={(text) => onChange({ ...value, text })}
-            onFocus={() => handleFocusChange(true)}
-            onBlur={() => handleFocusChange(false)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             keyboardType="decimal-pad"
             returnKeyType="done"
             maxLength={MAX_TEXT_LENGTH}

@@ -77,8 +77,8 @@ function RecordPicker<Kind extends PickableKind>({
   const isSelected = (id: string) => selectedRecords.some((record) => record.id === id);
 
   function toggleRecord(record: LibraryRecords[Kind]) {
-    if (isSelected(record.id))
-      setSelectedRecords(selectedRecords.filter(({ id }) => id !== record.id));
+    const otherRecords = selectedRecords.filter(({ id }) => id !== record.id);
+    if (isSelected(record.id)) setSelectedRecords(otherRecords);
     else if (selectedRecords.length < maxCount) setSelectedRecords([...selectedRecords, record]);
     else showErrorToast(limitMessage);
   }
@@ -130,6 +130,7 @@ function RecordPicker<Kind extends PickableKind>({
           onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
         />
       )}

@@ -8,7 +8,7 @@ import { runPdfTask } from "./pdfTask";
 /** A picked file, which is imported, or a Library file, which is only referenced. */
 export type InputSource = PickedFile | { name: string; recordId: string; path: string };
 
-export interface Inspection {
+interface Inspection {
   thumbnailUri: string | null;
 }
 

@@ -5,6 +5,7 @@ import { BottomBar } from "../../components/common/BottomBar";
 import { Button } from "../../components/common/Button";
 import { PageStackIllustration } from "../../components/documents/PageIllustration";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { useIsViewportNarrow } from "../../hooks/useIsViewportNarrow";
 import { MAX_CONVERSION_IMAGE_COUNT } from "../../lib/pdf/options";
 import type { ImageSource } from "../../services/device";
 import { spacing } from "../../styles/theme";
@@ -15,6 +16,7 @@ interface AddPagesProps {
 }
 
 export function NoPages({ onPick, onOpenLibrary }: AddPagesProps) {
+  const isViewportNarrow = useIsViewportNarrow();
   return (
     <>
       <EmptyState
@@ -32,7 +34,7 @@ export function NoPages({ onPick, onOpenLibrary }: AddPagesProps) {
         />
         <Button
           label="Choose photos"
-          icon="images"
+          icon={isViewportNarrow ? undefined : "images"}
           onPress={() => onPick("photos")}
           style={styles.mainButton}
         />

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { BottomBar } from "../../components/common/BottomBar";
@@ -37,6 +38,10 @@ export function ExportFooter() {
     (values) => setConversionSettings(app.stores, values),
     { resolver: zodResolver(conversionSettingsSchema), mode: "onChange", shouldFocusError: false },
   );
+
+  // Above the keyboard, the sheet has no room for both the name and the size limit.
+  const [isNameFocused, setIsNameFocused] = useState(false);
+  const isTypingName = useKeyboardState((state) => state.isVisible) && isNameFocused;
 
   function renderActions() {
     if (jobId && isActiveState(jobState)) return <CancelExportButton jobId={jobId} />;
@@ -79,12 +84,12 @@ export function ExportFooter() {
         onClose={closeOptions}
         footer={
           <>
-            <SizeLimitField control={control} />
+            {!isTypingName && <SizeLimitField control={control} />}
             <Button label="Done" onPress={handleSubmit(closeOptions)} />
           </>
         }
       >
-        <OptionsForm control={control} />
+        <OptionsForm control={control} onNameFocusChange={setIsNameFocused} />
       </Sheet>
       {document && (
         <ResultSheet

@@ -11,24 +11,30 @@ import { MAX_FILE_NAME_LENGTH } from "../../lib/library/fileName";
 import { OPTION_LABELS, type OptionName } from "./optionLabels";
 import { SizeEstimate } from "./SizeEstimate";
 
-export interface OptionsFormProps {
+export interface FormControlProps {
   control: Control<ConversionSettingsInput, unknown, ConversionSettings>;
 }
 
-export function OptionsForm({ control }: OptionsFormProps) {
+interface OptionsFormProps extends FormControlProps {
+  onNameFocusChange: (isFocused: boolean) => void;
+}
+
+export function OptionsForm({ control, onNameFocusChange }: OptionsFormProps) {
   const isFitToImage = useWatch({ control, name: "pageSize" }) === "Fit";
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="fileName"
-        label="File name"
-        suffix=".pdf"
-        maxLength={MAX_FILE_NAME_LENGTH}
-        autoCorrect={false}
-        selectTextOnFocus
-      />
+      <View onFocus={() => onNameFocusChange(true)} onBlur={() => onNameFocusChange(false)}>
+        <FormTextField
+          control={control}
+          name="fileName"
+          label="File name"
+          suffix=".pdf"
+          maxLength={MAX_FILE_NAME_LENGTH}
+          autoCorrect={false}
+          selectTextOnFocus
+        />
+      </View>
       <OptionField control={control} name="pageSize" label="Page size" />
       {isFitToImage ? (
         <View style={styles.option}>
@@ -49,7 +55,7 @@ export function OptionsForm({ control }: OptionsFormProps) {
   );
 }
 
-interface OptionFieldProps extends OptionsFormProps {
+interface OptionFieldProps extends FormControlProps {
   name: OptionName;
   label: string;
   accessory?: ReactNode;

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useCallback, useState } from "react";
+import { type PropsWithChildren, useCallback, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
@@ -32,6 +32,7 @@ export function PageGrid({ isLocked, children }: PropsWithChildren<{ isLocked: b
   const gridWidth = useWindowDimensions().width - 2 * (spacing.screen - TILE_PADDING);
   const width = gridWidth / COLUMN_COUNT - 2 * TILE_PADDING;
   const height = isAllLandscape ? width / Math.SQRT2 : width * Math.SQRT2;
+  const bounds = useMemo(() => ({ width, height }), [width, height]);
 
   // The grid renders only the changed pages again, for as long as this function stays the same.
   const renderPage = useCallback<SortableGridRenderItem<ConversionPage>>(
@@ -39,12 +40,11 @@ export function PageGrid({ isLocked, children }: PropsWithChildren<{ isLocked: b
       <PageTile
         page={item}
         index={index}
-        bounds={{ width, height }}
-        isLocked={isLocked}
+        bounds={bounds}
         onPress={() => setMenu({ pageId: item.id, isOpen: true })}
       />
     ),
-    [width, height, isLocked],
+    [bounds],
   );
 
   function getCaption() {
@@ -56,7 +56,7 @@ export function PageGrid({ isLocked, children }: PropsWithChildren<{ isLocked: b
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <ListHeading title={formatCount(pages.length, "page")} caption={getCaption()} />
-      <View style={styles.grid}>
+      <View aria-hidden={isLocked} style={[styles.grid, isLocked && styles.lockedGrid]}>
         <Sortable.Grid
           data={pages}
           columns={COLUMN_COUNT}
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.section,
   },
   grid: { zIndex: 1, marginHorizontal: -TILE_PADDING },
+  lockedGrid: { opacity: 0.5, pointerEvents: "none" },
 });

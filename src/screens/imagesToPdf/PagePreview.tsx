@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { Icon } from "../../components/common/Icon";
-import { Skeleton } from "../../components/feedback/Skeleton";
 import { AppImage } from "../../components/images/AppImage";
 import { useApp } from "../../hooks/useApp";
 import { computePageLayout, rotateSize } from "../../lib/pdf/convert/pageLayout";
@@ -17,16 +16,11 @@ interface PagePreviewProps {
   page: ConversionPage;
   /** The page is drawn as large as fits in this size. */
   bounds: Size;
-  /** Positioned relative to the page, and not clipped by it. */
-  children?: ReactNode;
 }
 
 /** Draws a page with the layout that the export uses. */
-export function PagePreview({
-  page: { file, rotation, errorCode },
-  bounds,
-  children,
-}: PagePreviewProps) {
+export const PagePreview = memo(function PagePreview({ page, bounds }: PagePreviewProps) {
+  const { file, rotation, errorCode } = page;
   const { services, stores } = useApp();
   const options = useStore(
     stores.conversionDraft,
@@ -45,24 +39,28 @@ export function PagePreview({
       </View>
     );
   }
-  if (!file) return <Skeleton style={[styles.loadingPage, bounds]} />;
+  if (!file) {
+    // Not a Skeleton: up to 100 pages load at once, and each would run its own animation.
+    return (
+      <View style={[styles.page, styles.loadingPage, bounds]}>
+        <Icon name="hourglass-outline" color="textCaption" />
+      </View>
+    );
+  }
 
   const { pageSize, imageBox } = computePageLayout(file.size, rotation, options);
   const scale = Math.min(bounds.width / pageSize.width, bounds.height / pageSize.height);
   const unrotatedImageSize = rotateSize(scaleSize(imageBox, scale), rotation);
 
   return (
-    <View>
-      <View style={[styles.page, scaleSize(pageSize, scale)]}>
-        <AppImage
-          source={file.thumbnailPath && services.fileSystem.getDocumentUri(file.thumbnailPath)}
-          style={[unrotatedImageSize, { transform: [{ rotate: `${rotation}deg` }] }]}
-        />
-      </View>
-      {children}
+    <View style={[styles.page, scaleSize(pageSize, scale)]}>
+      <AppImage
+        source={file.thumbnailPath && services.fileSystem.getDocumentUri(file.thumbnailPath)}
+        style={[unrotatedImageSize, { transform: [{ rotate: `${rotation}deg` }] }]}
+      />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: {
@@ -77,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity("danger", 0.4),
     backgroundColor: colors.dangerSurface,
   },
-  loadingPage: { borderRadius: radii.page },
+  loadingPage: { backgroundColor: colors.control },
 });

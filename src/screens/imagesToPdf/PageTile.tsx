@@ -22,14 +22,13 @@ interface PageTileProps {
   page: ConversionPage;
   index: number;
   bounds: Size;
-  isLocked: boolean;
   onPress: () => void;
 }
 
-export function PageTile({ page, index, bounds, isLocked, onPress }: PageTileProps) {
+export function PageTile({ page, index, bounds, onPress }: PageTileProps) {
   const app = useApp();
   const isLast = useStore(app.stores.conversionDraft, (draft) => index === draft.inputs.length - 1);
-  const moveActions = isLocked ? [] : listMoveActions(app.stores, index, isLast);
+  const moveActions = listMoveActions(app.stores, index, isLast);
   const pageNumber = index + 1;
 
   const dragProgress = useItemContext().activationAnimationProgress;
@@ -48,21 +47,19 @@ export function PageTile({ page, index, bounds, isLocked, onPress }: PageTilePro
         onAccessibilityAction={({ nativeEvent }) =>
           moveActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
-        disabled={isLocked}
         onPress={onPress}
         // A long press starts a drag, so it must not also open the menu.
         onLongPress={() => undefined}
         style={[styles.page, { height: bounds.height }]}
       >
-        <PagePreview page={page} bounds={bounds}>
-          <Animated.View style={[styles.dragOutline, outlineStyle]} />
-        </PagePreview>
+        <PagePreview page={page} bounds={bounds} />
+        <Animated.View style={[styles.dragOutline, outlineStyle]} />
       </Touchable>
       <Animated.View style={[styles.footer, footerStyle]}>
         <AppText variant="control" color={page.errorCode ? "danger" : "textBody"} isTabular>
           {pageNumber}
         </AppText>
-        {!isLocked && page.file && (
+        {page.file && (
           <Touchable
             label={`Rotate page ${pageNumber}`}
             onPress={() => rotatePage(app.stores, page)}
@@ -72,17 +69,15 @@ export function PageTile({ page, index, bounds, isLocked, onPress }: PageTilePro
           </Touchable>
         )}
       </Animated.View>
-      {!isLocked && (
-        <Touchable
-          label={`Remove page ${pageNumber}`}
-          onPress={() => removePages(app, [page])}
-          style={styles.removeButton}
-        >
-          <View style={styles.removeBadge}>
-            <Icon name="close" size={15} />
-          </View>
-        </Touchable>
-      )}
+      <Touchable
+        label={`Remove page ${pageNumber}`}
+        onPress={() => removePages(app, [page])}
+        style={styles.removeButton}
+      >
+        <View style={styles.removeBadge}>
+          <Icon name="close" size={15} />
+        </View>
+      </Touchable>
     </Animated.View>
   );
 }

@@ -94,6 +94,6 @@ function PageStack({ pages }: { pages: ConversionPage[] }) {
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: 2, paddingTop: spacing.small },
-  row: { flexDirection: "row", gap: spacing.small },
-  rowButton: { flex: 1, paddingHorizontal: 4 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.small },
+  rowButton: { flexGrow: 1, minWidth: "40%", paddingHorizontal: spacing.small },
 });

@@ -1,37 +1,29 @@
-import { useState } from "react";
 import { useController } from "react-hook-form";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { Divider } from "../../components/common/Divider";
 import { SwitchRow } from "../../components/forms/SwitchRow";
 import { TargetSizeField } from "../../components/forms/TargetSizeField";
 import { useIsViewportShort } from "../../hooks/useIsViewportShort";
 import { DEFAULT_TARGET_SIZE } from "../../lib/targetSize";
-import type { OptionsFormProps } from "./OptionsForm";
+import type { FormControlProps } from "./OptionsForm";
 
 /** Sits in the sheet's footer, so the field that the switch reveals is never scrolled out of view. */
-export function SizeLimitField({ control }: OptionsFormProps) {
+export function SizeLimitField({ control }: FormControlProps) {
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: "target" });
   const isViewportShort = useIsViewportShort();
-  const [isFocused, setIsFocused] = useState(false);
-  const isTypingElsewhere = useKeyboardState((state) => state.isVisible) && !isFocused;
 
-  function toggleLimit(isOn: boolean) {
-    setIsFocused(false);
-    onChange(isOn ? DEFAULT_TARGET_SIZE : null);
-  }
-
-  if (isTypingElsewhere) return null;
   return (
     <>
+      {!isViewportShort && <Divider />}
       {!isViewportShort && (
         <SwitchRow
           title="Keep under a size"
           description="For forms with an upload limit"
           value={value !== null}
-          onChange={toggleLimit}
+          onChange={(isOn) => onChange(isOn ? DEFAULT_TARGET_SIZE : null)}
         />
       )}
       {value && (
@@ -39,7 +31,6 @@ export function SizeLimitField({ control }: OptionsFormProps) {
           label="The PDF at most"
           value={value}
           onChange={onChange}
-          onFocusChange={setIsFocused}
           errorMessage={error?.message}
         />
       )}
