@@ -10,7 +10,7 @@ const BAND_ROW_COUNT = 32;
 const PNG_SIGNATURE = Buffer.from("\x89PNG\r\n\x1a\n", "latin1");
 const PNG_COLOR_TYPES = { rgb: 2, palette: 3 };
 
-export async function readRange(file: FileHandle, offset: number, length: number): Promise<Buffer> {
+async function readRange(file: FileHandle, offset: number, length: number): Promise<Buffer> {
   return (await file.read(Buffer.alloc(length), 0, length, offset)).buffer;
 }
 
@@ -39,7 +39,7 @@ async function openBmp(file: FileHandle, header: Buffer, pngPath: string): Promi
   const rowBytes = hasPalette ? width : width * 3;
   const stride = Math.ceil(rowBytes / 4) * 4;
 
-  // Reversing a band puts its rows top-down and its pixels in RGB order; `flop` undoes the mirroring.
+  // A reversed band is top-down, in RGB order and mirrored; `flop` undoes the mirroring.
   async function* readBands() {
     for (let endRow = height; endRow > 0; endRow -= BAND_ROW_COUNT) {
       const rowCount = Math.min(BAND_ROW_COUNT, endRow);

@@ -3,17 +3,16 @@ import { Deflate, Inflate } from "pako";
 import { type Chunks, splitChunks } from "./byteSource";
 
 const ZLIB_HEADER_BYTES = 2;
-/** Deflate expands by up to 1,032 times, so one input slice yields at most 264 KB. */
-const INFLATE_INPUT_BYTES = 256;
+/** Deflate expands by up to 1,032 times, so one input slice yields at most 528 KB. */
+const INFLATE_INPUT_BYTES = 512;
 const DEFLATE_INPUT_BYTES = 8192;
-const OUTPUT_CHUNK_BYTES = 32_768;
 const DEFLATE_LEVEL = 3;
 
 /** Decodes zlib data, and throws when it is corrupt. Like PDF viewers, it ignores the checksum. */
 export function* inflateChunks(chunks: Chunks): Chunks {
   const output: Uint8Array[] = [];
   let isFinished = false;
-  const inflater = new Inflate({ raw: true, chunkSize: OUTPUT_CHUNK_BYTES });
+  const inflater = new Inflate({ raw: true });
   inflater.onData = (chunk: Uint8Array) => output.push(chunk);
   inflater.onEnd = (status) => {
     if (status !== 0) throw new Error(`inflate failed with zlib status ${status}`);

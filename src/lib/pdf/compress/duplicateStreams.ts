@@ -92,8 +92,9 @@ export function createStreamMerger(task: PdfTask, reader: PdfReader) {
     const fingerprint = getFingerprint(stream);
     const similarStreams = streamsByFingerprint.get(fingerprint) ?? [];
     for (const similarStream of similarStreams) {
-      if (await areEquivalent(task, reader.resolveValue(similarStream), value))
+      if (await areEquivalent(task, reader.resolveValue(similarStream), value)) {
         return similarStream;
+      }
     }
     streamsByFingerprint.set(
       fingerprint,

@@ -31,8 +31,9 @@ export async function compressLosslessly(
   const filters = listFilters(stream.source);
   const firstKeptIndex = filters.findIndex(({ name }) => !LEGACY_FILTERS.includes(name));
   const hasParameters = filters.some(({ parameters }) => parameters.isDefined);
-  if (firstKeptIndex === 0 || hasParameters || stream.bodyBytes < MIN_COMPRESSIBLE_BYTES)
+  if (firstKeptIndex === 0 || hasParameters || stream.bodyBytes < MIN_COMPRESSIBLE_BYTES) {
     return stream;
+  }
 
   const removedFilters = firstKeptIndex < 0 ? filters : filters.slice(0, firstKeptIndex);
   const keptNames = filters.slice(removedFilters.length).map(({ name }) => name);

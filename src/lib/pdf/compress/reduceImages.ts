@@ -40,7 +40,7 @@ export interface Reduction {
   step: Step | null;
 }
 
-/** Stops compressing once `budgetBytes` is exceeded, since the images are then re-encoded anyway. */
+/** Stops compressing once `budgetBytes` is exceeded, as the images are then re-encoded. */
 async function compressWithinBudget(task: PdfTask, originals: Candidate[], budgetBytes: number) {
   let remainingBytes = budgetBytes;
   async function compressStream(stream: OutputStream): Promise<OutputStream> {
@@ -94,7 +94,7 @@ export async function reduceImages(task: PdfTask, request: ReductionRequest): Pr
     request.candidates,
     budgetBytes,
   );
-  if (isWithinBudget || candidates.length === 0) {
+  if (isWithinBudget) {
     return { images: candidates.map((candidate) => ({ candidate, reencoded: null })), step: null };
   }
 

@@ -1,49 +1,81 @@
-import { decodeLatin1 } from "../bytes/byteSource";
 import { sumBy } from "../collections";
-import { decodeStream } from "../document/filters";
 import type { PdfDocument } from "../document/openPdf";
 import { type PdfWriter, writePdf } from "../document/pdfWriter";
 import type { TargetMissReason } from "../options";
 import type { Step } from "../search/steps";
-import { collectChunks } from "../task/files";
 import type { ProgressReporter } from "../task/progress";
-import { type PdfTask, tryOrNull } from "../task/task";
+import type { PdfTask } from "../task/task";
 import { findCandidates, listReplacedStreams, measureCandidate } from "./candidates";
 import { ObjectCopier } from "./objectCopier";
+import { type OutputFormat, selectOutputFormat } from "./outputFormat";
 import { compressLosslessly, type OutputStream } from "./outputStream";
 import { type ReducedImage, reduceImages, type Reduction } from "./reduceImages";
 import { writeReencodedImage } from "./reencodeImage";
-
-const OBJECT_STREAM_VERSION = "1.5";
-const PDF_A_1_PATTERN = /pdfaid:part\s*(?:>|=\s*["'])\s*1\b/;
 
 export interface RewritePlan {
   steps: Step[];
   targetBytes: number;
 }
 
-export interface RewriteResult extends Reduction {
+interface RewriteResult extends Reduction {
   outputUri: string;
   outputBytes: number;
   bytesByCategory: Record<TargetMissReason, number>;
 }
 
-/** PDF/A-1 forbids object streams and compressed metadata. */
-async function isPdfA1(task: PdfTask, { reader }: PdfDocument): Promise<boolean> {
-  const metadata = reader.catalog.get("Metadata");
-  if (!metadata.asStream()) return false;
-  const bytes = await tryOrNull(task, () => collectChunks(task, decodeStream(metadata)));
-  return bytes !== null && PDF_A_1_PATTERN.test(decodeLatin1(bytes));
+interface Output {
+  writer: PdfWriter;
+  copier: ObjectCopier;
+  format: OutputFormat;
+  progress: ProgressReporter;
 }
 
-async function writeImage(writer: PdfWriter, { candidate, reencoded }: ReducedImage) {
-  if (reencoded) return writeReencodedImage(writer, candidate, reencoded);
-  for (const stream of listReplacedStreams(candidate))
+/** Writes every reachable object except the images that can be re-encoded, which it returns. */
+async function writeFixedObjects(task: PdfTask, { writer, copier, format, progress }: Output) {
+  const imageStreams = new Set<OutputStream>();
+  let attachmentBytes = 0;
+  let keptImageBytes = 0;
+
+  async function writeLosslessly(original: OutputStream): Promise<void> {
+    const type = original.source.get("Type").asName();
+    const canCompress = type !== "Metadata" || format.canCompressMetadata;
+    const stream = canCompress ? await compressLosslessly(task, original) : original;
     await writer.writeStream(stream.reference, stream);
+    if (type === "EmbeddedFile") attachmentBytes += stream.bodyBytes;
+    if (imageStreams.has(original)) keptImageBytes += stream.bodyBytes;
+  }
+
+  await copier.copyQueuedObjects(async (stream) => {
+    if (stream.source.get("Subtype").asName() === "Image") imageStreams.add(stream);
+    else await writeLosslessly(stream);
+  }, progress.reportReading);
+
+  const candidates = await findCandidates(task, copier, [...imageStreams]);
+  for (const stream of candidates.flatMap(listReplacedStreams)) imageStreams.delete(stream);
+  for (const stream of imageStreams) await writeLosslessly(stream);
+  return { candidates, attachmentBytes, keptImageBytes };
+}
+
+/** Returns the bytes that `images` take. */
+async function writeReducedImages(
+  { writer, progress }: Output,
+  images: ReducedImage[],
+): Promise<number> {
+  for (const [index, { candidate, reencoded }] of images.entries()) {
+    progress.reportWriting(index / images.length);
+    if (reencoded) {
+      await writeReencodedImage(writer, candidate, reencoded);
+    } else {
+      for (const stream of listReplacedStreams(candidate)) {
+        await writer.writeStream(stream.reference, stream);
+      }
+    }
+  }
+  return sumBy(images, (image) => image.reencoded?.sizeBytes ?? measureCandidate(image.candidate));
 }
 
 /**
- * Writes the output once. Everything but the re-encodable images goes first, which leaves an exact
+ * Writes the output once. Everything but the re-encodable images goes first, which leaves a known
  * budget for them; the images follow when the search has chosen their step.
  */
 export async function rewritePdf(
@@ -52,63 +84,30 @@ export async function rewritePdf(
   { steps, targetBytes }: RewritePlan,
   progress: ProgressReporter,
 ): Promise<RewriteResult> {
-  const { reader, pages } = pdf;
-  const isArchival = await isPdfA1(task, pdf);
-  const version =
-    isArchival || pdf.version > OBJECT_STREAM_VERSION ? pdf.version : OBJECT_STREAM_VERSION;
+  const format = await selectOutputFormat(task, pdf);
   const outputUri = task.createTemporaryUri("pdf");
 
-  return writePdf(task, outputUri, { version, hasObjectStreams: !isArchival }, async (writer) => {
-    const copier = new ObjectCopier(task, reader, writer);
-    const imageStreams = new Set<OutputStream>();
-    let attachmentBytes = 0;
-    let keptImageBytes = 0;
+  return writePdf(task, outputUri, format, async (writer) => {
+    const copier = new ObjectCopier(task, pdf.reader, writer);
+    const output = { writer, copier, format, progress };
+    const trailer = await copier.translateDictionary(pdf.reader.trailer);
+    const { candidates, attachmentBytes, keptImageBytes } = await writeFixedObjects(task, output);
 
-    async function writeLosslessly(original: OutputStream): Promise<number> {
-      const type = original.source.get("Type").asName();
-      const stream =
-        isArchival && type === "Metadata" ? original : await compressLosslessly(task, original);
-      await writer.writeStream(stream.reference, stream);
-      if (type === "EmbeddedFile") attachmentBytes += stream.bodyBytes;
-      return stream.bodyBytes;
+    let reduction: Reduction = { images: [], step: null };
+    if (candidates.length > 0) {
+      const budgetBytes = targetBytes - (await writer.measureFixedBytes(trailer));
+      const request = { candidates, pages: pdf.pages, copier, steps, budgetBytes, progress };
+      reduction = await reduceImages(task, request);
     }
-
-    const trailer = await copier.translateDictionary(reader.trailer);
-    await copier.copyQueuedObjects(async (stream) => {
-      if (stream.source.get("Subtype").asName() === "Image") imageStreams.add(stream);
-      else await writeLosslessly(stream);
-    }, progress.reportReading);
-
-    const candidates = await findCandidates(task, copier, [...imageStreams]);
-    for (const stream of candidates.flatMap(listReplacedStreams)) imageStreams.delete(stream);
-    for (const stream of imageStreams) keptImageBytes += await writeLosslessly(stream);
-
-    const budgetBytes =
-      candidates.length > 0 ? targetBytes - (await writer.measureFixedBytes(trailer)) : 0;
-    const { images, step } = await reduceImages(task, {
-      candidates,
-      pages,
-      copier,
-      steps,
-      budgetBytes,
-      progress,
-    });
-    for (const [index, image] of images.entries()) {
-      progress.reportWriting(index / images.length);
-      await writeImage(writer, image);
-    }
-
+    const reducedBytes = await writeReducedImages(output, reduction.images);
     const outputBytes = await writer.finishFile(trailer);
-    const reducedBytes = sumBy(
-      images,
-      ({ candidate, reencoded }) => reencoded?.sizeBytes ?? measureCandidate(candidate),
-    );
+
     const bytesByCategory = {
       text_and_fonts: outputBytes - attachmentBytes - keptImageBytes - reducedBytes,
       attachments: attachmentBytes,
       kept_images: keptImageBytes,
       lowest_quality: reducedBytes,
     };
-    return { outputUri, outputBytes, images, step, bytesByCategory };
+    return { ...reduction, outputUri, outputBytes, bytesByCategory };
   });
 }

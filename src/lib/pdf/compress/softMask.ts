@@ -43,8 +43,9 @@ function* downsampleRows(
     const rowCount = Math.ceil(((y + 1) * sourceSize.height) / height) - top;
     const columnSums = new Int32Array(samples.subarray(top * stride, (top + 1) * stride));
     for (let offset = (top + 1) * stride; offset < (top + rowCount) * stride; offset += stride) {
-      for (let x = 0; x < stride; x++)
+      for (let x = 0; x < stride; x++) {
         columnSums[x] = (columnSums[x] ?? 0) + (samples[offset + x] ?? 0);
+      }
     }
 
     const row = new Uint8ClampedArray(width);

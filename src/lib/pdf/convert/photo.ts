@@ -13,7 +13,7 @@ import { flattenTransparency } from "./transparency";
 import { UnreadableImageError } from "./unreadableImageError";
 
 /** An image file that the user picked. */
-export interface Photo extends ImageHeader {
+interface Photo extends ImageHeader {
   uri: string;
   sizeBytes: number;
 }

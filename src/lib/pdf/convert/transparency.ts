@@ -87,7 +87,7 @@ async function readAsPng<Result>(
 
 /**
  * Returns a temporary copy of `file` over a white background, which the codec cannot draw, or null
- * when it is opaque. Most screenshots have an unused alpha channel, so a small copy is tested first.
+ * when it is opaque. Most screenshots have an unused alpha channel, so it tests a small copy.
  */
 export async function flattenTransparency(
   task: PdfTask,

@@ -1,8 +1,8 @@
 import type { PDFDict } from "pdf-lib/cjs";
 
-import { type ByteSource, readText } from "../bytes/byteSource";
-import { MAX_OBJECT_COUNT } from "../limits";
-import { collectChunks } from "../task/files";
+import { type ByteSource, limitChunks, readText } from "../bytes/byteSource";
+import { splitRows } from "../bytes/rows";
+import { MAX_DECODED_STREAM_BYTES, MAX_OBJECT_COUNT } from "../limits";
 import type { PdfTask } from "../task/task";
 import { ENTRY_TYPES, type ObjectLocation } from "./crossReferenceFormat";
 import { decodeStream } from "./filters";
@@ -13,6 +13,8 @@ import { getMatchEnd, matchFrom } from "./syntax";
 
 const FOOTER_WINDOW_BYTES = 4096;
 const TABLE_WINDOW_BYTES = 16_384;
+const KEYWORD_WINDOW_BYTES = 32;
+const MAX_STREAM_ROW_BYTES = 24;
 const START_OFFSET_PATTERN = /^startxref\s+(\d+)/;
 const TABLE_KEYWORD_PATTERN = /^\s*xref/;
 /** An entry, or without its type a subsection header. The lookahead rejects a cut-off line. */
@@ -59,11 +61,8 @@ async function readTable(task: PdfTask, source: ByteSource, start: number): Prom
       } else {
         // macOS marks unused numbers as in use at offset 0.
         const isInUse = line[2] === "n" && firstField > 0;
-        setLocation(
-          locations,
-          objectNumber++,
-          isInUse ? { type: "file", offset: firstField } : null,
-        );
+        setLocation(locations, objectNumber, isInUse ? { type: "file", offset: firstField } : null);
+        objectNumber += 1;
       }
     }
 
@@ -98,6 +97,14 @@ function parseStreamRow(
   return { type: "packed", streamNumber: offset, index };
 }
 
+/** `ranges` holds pairs of a first object number and a count. */
+function* listObjectNumbers(ranges: number[]): Generator<number> {
+  for (let pairIndex = 0; pairIndex < ranges.length; pairIndex += 2) {
+    const [firstNumber = 0, count = 0] = ranges.slice(pairIndex, pairIndex + 2);
+    for (let index = 0; index < count; index++) yield firstNumber + index;
+  }
+}
+
 async function readStream(task: PdfTask, source: ByteSource, offset: number): Promise<Section> {
   const { objectNumber, text, endOffset } = readIndirectObject(source, offset);
   const trailer = parseDictionary(text);
@@ -109,26 +116,26 @@ async function readStream(task: PdfTask, source: ByteSource, offset: number): Pr
   const ranges = stream.get("Index").isDefined
     ? stream.get("Index").listNumbers()
     : [0, ...stream.get("Size").listNumbers()];
-  const bytes = await collectChunks(task, decodeStream(stream));
   const rowBytes = typeWidth + offsetWidth + indexWidth;
+  if (rowBytes > MAX_STREAM_ROW_BYTES) throw new Error(`rowBytes ${rowBytes} is too large`);
 
   const locations: ObjectLocations = new Map();
-  let rowOffset = 0;
-  while (ranges.length > 0) {
-    const [firstNumber = 0, count = 0] = ranges.splice(0, 2);
-    for (let index = 0; index < count; index++, rowOffset += rowBytes) {
-      const row = bytes.subarray(rowOffset, rowOffset + rowBytes);
-      if (row.length !== rowBytes || offsetWidth < 1)
-        throw new Error(`cross-reference row at ${rowOffset} is invalid`);
-      setLocation(locations, firstNumber + index, parseStreamRow(row, typeWidth, offsetWidth));
-      await task.yieldIfDue();
-    }
+  const objectNumbers = listObjectNumbers(ranges);
+  for (const row of splitRows(
+    limitChunks(decodeStream(stream), MAX_DECODED_STREAM_BYTES),
+    rowBytes,
+  )) {
+    const next = objectNumbers.next();
+    if (next.done) break;
+    setLocation(locations, next.value, parseStreamRow(row, typeWidth, offsetWidth));
+    await task.yieldIfDue();
   }
+  if (!objectNumbers.next().done) throw new Error(`cross-reference at offset ${offset} lacks rows`);
   return { locations, trailer };
 }
 
 async function readSection(task: PdfTask, source: ByteSource, offset: number): Promise<Section> {
-  const keyword = TABLE_KEYWORD_PATTERN.exec(readText(source, offset, 32));
+  const keyword = TABLE_KEYWORD_PATTERN.exec(readText(source, offset, KEYWORD_WINDOW_BYTES));
   if (!keyword) return readStream(task, source, offset);
 
   const section = await readTable(task, source, offset + keyword[0].length);

@@ -13,7 +13,7 @@ const OBJECT_HEADER_PATTERN = /\s*(\d+)\s+\d+\s*obj/y;
 const STREAM_KEYWORD_PATTERN = /^stream(?: *(?:\r\n|\r|\n))?/;
 const STREAM_END_PATTERN = /^[\s\0]*endstream/;
 
-export interface IndirectObject {
+interface IndirectObject {
   objectNumber: number;
   /** The serialized value. For a stream, its dictionary. */
   text: string;

@@ -5,7 +5,7 @@ type Literal = PDFObject | string | number | null | Literal[];
 type Entries = Record<string, Literal | undefined>;
 
 /** pdf-lib's factory for direct objects. No indirect object is ever registered in it. */
-export const pdfObjects = PDFContext.create();
+const pdfObjects = PDFContext.create();
 
 /** Returns a copy of `dictionary` with `entries` set. An undefined value deletes its key. */
 export function updateDictionary(dictionary: PDFDict, entries: Entries): PDFDict {

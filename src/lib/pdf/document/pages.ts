@@ -30,8 +30,9 @@ export async function listPages(task: PdfTask, reader: PdfReader): Promise<Page[
   for (let inherited = stack.pop(); inherited; inherited = stack.pop()) {
     await task.yieldIfDue();
     const { node } = inherited;
-    if (!node.asDictionary())
+    if (!node.asDictionary()) {
       throw new Error(`page tree node after page ${pages.length} is missing`);
+    }
     const resources = node.get("Resources").orElse(inherited.resources);
     const mediaBox = node.get("MediaBox").orElse(inherited.mediaBox);
     const kids = node.get("Kids");
@@ -42,8 +43,9 @@ export async function listPages(task: PdfTask, reader: PdfReader): Promise<Page[
       throw new Error("page tree is circular");
     } else {
       visitedKids.add(kids.object);
-      for (const kid of kids.listElements().reverse())
+      for (const kid of kids.listElements().reverse()) {
         stack.push({ node: kid, resources, mediaBox });
+      }
     }
   }
 

@@ -18,7 +18,7 @@ export class FileStream extends PDFObject {
 
 type LoadObject = (objectNumber: number) => PDFObject | undefined;
 
-/** Navigates objects through references. A missing or mistyped value reads as undefined or empty. */
+/** Follows references on demand. A missing or mistyped value reads as undefined or empty. */
 export class PdfValue {
   /** The value as its container holds it, which may be a reference. */
   readonly rawObject: PDFObject | undefined;
@@ -56,7 +56,7 @@ export class PdfValue {
     return values.map((value) => new PdfValue(value, this.loadObject));
   }
 
-  /** Returns the elements of this array. As is common in PDF, one value stands for an array of it. */
+  /** Returns the elements of this array. As in Filter and Contents, a lone value is one element. */
   listElements(): PdfValue[] {
     if (!(this.object instanceof PDFArray)) return this.isDefined ? [this] : [];
     return this.object.asArray().map((element) => new PdfValue(element, this.loadObject));

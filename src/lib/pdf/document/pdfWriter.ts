@@ -1,9 +1,9 @@
 import { type PDFDict, PDFRef } from "pdf-lib/cjs";
 
-import type { FileWriter } from "../../../services/fileSystem";
+import type { BufferedWriter } from "../bytes/bufferedWriter";
 import { concatenateChunks, encodeLatin1, encodeLatin1Chunks } from "../bytes/byteSource";
 import { deflateChunks } from "../bytes/flate";
-import { collectChunks } from "../task/files";
+import { collectChunks, writeFile } from "../task/files";
 import type { PdfTask } from "../task/task";
 import {
   formatStreamRows,
@@ -14,7 +14,6 @@ import {
 import { createDictionary, updateDictionary } from "./objects";
 import { createMemoryStream, type StreamContents } from "./streamContents";
 
-const WRITE_BUFFER_BYTES = 65_536;
 const OBJECTS_PER_STREAM = 500;
 const STREAM_END = "\nendstream\nendobj\n";
 const LARGEST_OBJECT_NUMBER = 9_999_999;
@@ -40,20 +39,17 @@ export function measureStream({ dictionary, bodyBytes }: StreamContents): number
 /** Appends objects to a file in any order, and retains only their locations. Await each call. */
 export class PdfWriter {
   private readonly task: PdfTask;
-  private readonly file: FileWriter;
+  private readonly file: BufferedWriter;
   private readonly format: PdfFormat;
   /** By object number. Null until the object is written. */
   private readonly locations: (ObjectLocation | null)[] = [null];
   private readonly unpackedObjects: { objectNumber: number; text: string }[] = [];
-  private readonly buffer = new Uint8Array(WRITE_BUFFER_BYTES);
-  private bufferedBytes = 0;
-  private sizeBytes = 0;
 
-  constructor(task: PdfTask, file: FileWriter, format: PdfFormat) {
+  constructor(task: PdfTask, file: BufferedWriter, format: PdfFormat) {
     this.task = task;
     this.file = file;
     this.format = format;
-    this.appendText(`%PDF-${format.version}\n%\xe2\xe3\xcf\xd3\n`);
+    this.file.writeText(`%PDF-${format.version}\n%\xe2\xe3\xcf\xd3\n`);
   }
 
   allocateObjectNumber(): number {
@@ -70,19 +66,19 @@ export class PdfWriter {
       this.unpackedObjects.push({ objectNumber, text });
       if (this.unpackedObjects.length === OBJECTS_PER_STREAM) await this.packObjects();
     } else {
-      this.locations[objectNumber] = { type: "file", offset: this.sizeBytes };
-      this.appendText(`${objectNumber} 0 obj\n${text}\nendobj\n`);
+      this.locations[objectNumber] = { type: "file", offset: this.file.sizeBytes };
+      this.file.writeText(`${objectNumber} 0 obj\n${text}\nendobj\n`);
     }
   }
 
   async writeStream(reference: PDFRef, { dictionary, bodyBytes, readBody }: StreamContents) {
-    this.locations[reference.objectNumber] = { type: "file", offset: this.sizeBytes };
-    this.appendText(formatStreamStart(reference.objectNumber, dictionary, bodyBytes));
+    this.locations[reference.objectNumber] = { type: "file", offset: this.file.sizeBytes };
+    this.file.writeText(formatStreamStart(reference.objectNumber, dictionary, bodyBytes));
     for (const chunk of readBody()) {
-      this.appendBytes(chunk);
+      this.file.writeBytes(chunk);
       await this.task.yieldIfDue();
     }
-    this.appendText(STREAM_END);
+    this.file.writeText(STREAM_END);
   }
 
   async addStream(stream: StreamContents): Promise<PDFRef> {
@@ -96,15 +92,14 @@ export class PdfWriter {
     await this.packObjects();
     const unwrittenCount = this.locations.filter((location) => !location).length;
     const ending = await this.formatEnding(trailer);
-    return this.sizeBytes + ending.length + unwrittenCount * UNWRITTEN_ENTRY_BYTES;
+    return this.file.sizeBytes + ending.length + unwrittenCount * UNWRITTEN_ENTRY_BYTES;
   }
 
   /** Writes the cross-reference section and `trailer`, and returns the size of the file. */
   async finishFile(trailer: PDFDict): Promise<number> {
     await this.packObjects();
-    this.appendBytes(await this.formatEnding(trailer));
-    this.flushBuffer();
-    return this.sizeBytes;
+    this.file.writeBytes(await this.formatEnding(trailer));
+    return this.file.sizeBytes;
   }
 
   private async packObjects(): Promise<void> {
@@ -138,7 +133,7 @@ export class PdfWriter {
   }
 
   private async formatEnding(trailer: PDFDict): Promise<Uint8Array> {
-    const footer = `startxref\n${this.sizeBytes}\n%%EOF\n`;
+    const footer = `startxref\n${this.file.sizeBytes}\n%%EOF\n`;
     if (!this.format.hasObjectStreams) {
       const table = await collectChunks(this.task, formatTable(this.locations));
       const dictionary = updateDictionary(trailer, { Size: this.locations.length });
@@ -146,7 +141,7 @@ export class PdfWriter {
     }
 
     // The cross-reference stream is the last object, and lists itself.
-    const locations = this.locations.concat({ type: "file", offset: this.sizeBytes });
+    const locations = this.locations.concat({ type: "file", offset: this.file.sizeBytes });
     const rows = await collectChunks(this.task, formatStreamRows(locations));
     const body = await collectChunks(this.task, deflateChunks([rows]));
     const dictionary = updateDictionary(trailer, {
@@ -156,40 +151,14 @@ export class PdfWriter {
     const start = formatStreamStart(locations.length - 1, dictionary, body.length);
     return concatenateChunks([encodeLatin1(start), body, encodeLatin1(STREAM_END + footer)]);
   }
-
-  private appendText(text: string): void {
-    this.appendBytes(encodeLatin1(text));
-  }
-
-  /** Small writes are batched, because each one is a native call. */
-  private appendBytes(bytes: Uint8Array): void {
-    if (this.bufferedBytes + bytes.length > WRITE_BUFFER_BYTES) this.flushBuffer();
-    if (bytes.length > WRITE_BUFFER_BYTES) {
-      this.file.writeBytes(bytes);
-    } else {
-      this.buffer.set(bytes, this.bufferedBytes);
-      this.bufferedBytes += bytes.length;
-    }
-    this.sizeBytes += bytes.length;
-  }
-
-  private flushBuffer(): void {
-    if (this.bufferedBytes > 0) this.file.writeBytes(this.buffer.slice(0, this.bufferedBytes));
-    this.bufferedBytes = 0;
-  }
 }
 
 /** Keeps a new file at `uri` open while `action` writes it. */
-export async function writePdf<Result>(
+export function writePdf<Result>(
   task: PdfTask,
   uri: string,
   format: PdfFormat,
   action: (writer: PdfWriter) => Promise<Result>,
 ): Promise<Result> {
-  const file = task.fileSystem.openWriter(uri);
-  try {
-    return await action(new PdfWriter(task, file, format));
-  } finally {
-    file.close();
-  }
+  return writeFile(task, uri, (file) => action(new PdfWriter(task, file, format)));
 }

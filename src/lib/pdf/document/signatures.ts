@@ -4,7 +4,7 @@ import type { PdfTask } from "../task/task";
 import { updateDictionary } from "./objects";
 import type { PdfReader } from "./pdfReader";
 
-/** True when a form field holds a signature or the document is certified. Empty fields don't count. */
+/** True when a form field holds a signature or the document is certified. */
 export async function hasSignature(task: PdfTask, { catalog }: PdfReader): Promise<boolean> {
   const fields = catalog.get("AcroForm").get("Fields").listElements();
   const visitedFields = new Set<unknown>();

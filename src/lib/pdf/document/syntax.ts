@@ -30,7 +30,7 @@ export function findStringEnd(text: string, start: number): number {
   return Infinity;
 }
 
-export interface ScannedValue {
+interface ScannedValue {
   /** Without comments and surrounding whitespace. For a stream, its dictionary. */
   text: string;
   /** The index of the token that ends the value. */

@@ -51,7 +51,7 @@ export function describeImage(stream: PdfValue): EmbeddedImage {
   return { stream, size, bitDepth, componentCount, colorSpace, isJpeg, losslessFilters };
 }
 
-/** False when a Decode array remaps the samples or a color-key mask depends on their exact values. */
+/** False when a Decode array remaps the samples or a color-key mask needs their exact values. */
 export function canEncodeAsJpeg({ stream, colorSpace, bitDepth }: EmbeddedImage): boolean {
   const defaultRange = [0, colorSpace.palette ? 2 ** bitDepth - 1 : 1];
   const hasDefaultDecode = stream

@@ -92,8 +92,9 @@ export function createPageImageFinder(task: PdfTask): (page: Page) => Promise<Dr
       for (const draw of await getDraws(content)) {
         await task.yieldIfDue();
         drawCount += 1;
-        if (drawCount > MAX_DRAW_COUNT_PER_PAGE)
+        if (drawCount > MAX_DRAW_COUNT_PER_PAGE) {
           throw new Error(`drawCount ${drawCount} is too large`);
+        }
         const stream = content.resources.get("XObject").get(draw.name);
         const matrix = multiplyMatrices(draw.matrix, content.matrix);
         const subtype = stream.get("Subtype").asName();

@@ -15,7 +15,7 @@ function unpackSamples(row: Uint8Array, sampleCount: number, bitDepth: number): 
   return samples;
 }
 
-/** Returns the rows of an image that is not a JPEG, at one byte per sample: of 16 bits, the high. */
+/** Returns the rows of a lossless image at one byte per sample, the high byte of 16 bits. */
 export function* readSampleRows(image: EmbeddedImage): Chunks {
   const { size, bitDepth } = image;
   const sampleCount = size.width * image.componentCount;

@@ -10,7 +10,7 @@ export interface ImageFile {
 }
 
 /** Decoded pixels that are replaced in place, so that only the latest version holds memory. */
-export interface WorkingImage {
+interface WorkingImage {
   reduceTo(maxEdgePixels: number): Promise<void>;
   /** Returns the URI of a file that is deleted when the task ends. */
   encode(options: EncodeOptions): Promise<string>;

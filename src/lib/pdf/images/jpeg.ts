@@ -33,7 +33,7 @@ interface Segment {
   end: number;
 }
 
-export interface JpegHeader {
+interface JpegHeader {
   size: Size;
   componentCount: number;
   /** Covers the whole file. The last one runs from the first scan to the end. */
@@ -48,8 +48,9 @@ function readSegments(source: ByteSource): Segment[] {
     const view = createDataView(source.readBytes(start, SEGMENT_HEADER_BYTES));
     const marker = view.getUint16(0);
     if (marker >> 8 !== 0xff) throw new Error(`no JPEG marker at offset ${start}`);
-    if (marker === MARKERS.startOfScan)
+    if (marker === MARKERS.startOfScan) {
       return [...segments, { marker, start, end: source.sizeBytes }];
+    }
     const end = marker === MARKERS.fill ? start + 1 : start + 2 + view.getUint16(2);
     segments.push({ marker, start, end });
     start = end;

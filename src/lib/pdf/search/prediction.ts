@@ -7,7 +7,7 @@ const SAMPLE_COUNT = 4;
 /** A detailed photo at quality 0.8. */
 const TYPICAL_BYTES_PER_PIXEL = 0.15;
 
-export interface Prediction {
+interface Prediction {
   /** The exact total of the images that are measured at the step. */
   measuredBytes: number;
   /** The estimated total of the others. */

@@ -8,7 +8,7 @@ export interface Encoding {
   sizeBytes: number;
 }
 
-export interface EncodableImage<Result extends Encoding> {
+interface EncodableImage<Result extends Encoding> {
   size: Size;
   sourceBytes: number;
   /** Whether the source, at `sourceBytes`, is used in place of a larger encoding. */

@@ -9,7 +9,7 @@ import type { Step } from "./steps";
 /** The factor by which an estimate is assumed to be wrong at most. */
 const ESTIMATE_TOLERANCE = 1.15;
 
-export interface StepSearch {
+interface StepSearch {
   /** In page order. */
   images: SearchImage[];
   /** In order of preference. The last one is expected to give the smallest output. */

@@ -1,3 +1,4 @@
+import { BufferedWriter } from "../bytes/bufferedWriter";
 import {
   type ByteSource,
   type Chunks,
@@ -36,19 +37,37 @@ export function* readFileChunks(
   }
 }
 
-/** Returns the URI of the new file. */
-export async function writeTemporaryFile(task: PdfTask, extension: string, chunks: Chunks) {
-  const uri = task.createTemporaryUri(extension);
-  const writer = task.fileSystem.openWriter(uri);
+/** Keeps a new file at `uri` open while `action` writes it. */
+export async function writeFile<Result>(
+  task: PdfTask,
+  uri: string,
+  action: (writer: BufferedWriter) => Promise<Result>,
+): Promise<Result> {
+  const file = task.fileSystem.openWriter(uri);
   try {
+    const writer = new BufferedWriter(file);
+    const result = await action(writer);
+    writer.flushBuffer();
+    return result;
+  } finally {
+    file.close();
+  }
+}
+
+/** Returns the URI of the new file. */
+export function writeTemporaryFile(
+  task: PdfTask,
+  extension: string,
+  chunks: Chunks,
+): Promise<string> {
+  const uri = task.createTemporaryUri(extension);
+  return writeFile(task, uri, async (writer) => {
     for (const chunk of chunks) {
       writer.writeBytes(chunk);
       await task.yieldIfDue();
     }
-  } finally {
-    writer.close();
-  }
-  return uri;
+    return uri;
+  });
 }
 
 /** Reads `chunks` into memory without blocking the thread. */

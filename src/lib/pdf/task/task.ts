@@ -13,8 +13,8 @@ export interface PdfTask extends Pick<PdfServices, "fileSystem" | "imageCodec"> 
   trackFile(uri: string): void;
   /** Exempts `uri` from deletion if the task succeeds, and returns it. */
   keepFile(uri: string): string;
-  /** Lets events run when the time slice is used up. Rejects when the task is cancelled. */
-  yieldIfDue(): Promise<void>;
+  /** Lets events run, if awaited, once the time slice ends. Throws after cancellation. */
+  yieldIfDue(): Promise<void> | null;
 }
 
 function createYielder(services: PdfServices): () => Promise<void> | null {
@@ -63,9 +63,9 @@ export async function runTask<Result>(
       keptUris.push(uri);
       return uri;
     },
-    async yieldIfDue() {
-      await yieldIfDue();
+    yieldIfDue() {
       throwIfCancelled(context.signal);
+      return yieldIfDue();
     },
   };
 
