@@ -3,10 +3,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import sharp from "sharp";
 
+import { splitPrompt } from "../../contract/promptClauses";
 import type { GalleryDraft } from "../../server/src/content/files/galleryFiles";
 import { DEFAULT_IMAGE_SIZES, type ImageSize } from "../../server/src/model/imageSizes";
 import type { ModelClient, ModelImage } from "../../server/src/model/modelClient";
-import { composeEnhancedPrompt, splitPrompt } from "../../server/src/model/promptText";
+import { composeEnhancedPrompt } from "../../server/src/model/promptText";
 
 /** One entry for each image of a batch. */
 const VARIATIONS = [

@@ -3,7 +3,7 @@ import {
   assemblePrompt,
   deriveEnhancement,
   type Enhancement,
-  splitPrompt,
+  parsePromptFields,
 } from "../lib/prompt/assemblePrompt";
 import {
   EMPTY_PROMPT_FIELDS,
@@ -43,7 +43,7 @@ export function setPromptFields({ promptDraft }: Stores, fields: PromptFields): 
 }
 
 export function replaceDraftWithPrompt({ promptDraft }: Stores, prompt: string): void {
-  const fields = { ...EMPTY_PROMPT_FIELDS, ...splitPrompt(prompt) };
+  const fields = { ...EMPTY_PROMPT_FIELDS, ...parsePromptFields(prompt) };
   promptDraft.setState({ ...promptDraft.getInitialState(), fields });
 }
 
@@ -55,6 +55,14 @@ export function loadPromptIntoBuilder(stores: Stores, prompt: string): void {
 
   const isNewPrompt = prompt.trim() !== "" && prompt.trim() !== draftText;
   stores.promptDraft.setState({ offeredPrompt: isNewPrompt ? prompt : null });
+}
+
+/** True when the draft has text that its open preset, if any, does not hold. */
+export async function hasUnsavedPromptDraft({ library, stores }: AppRuntime): Promise<boolean> {
+  const { fields, enhancement, presetId } = stores.promptDraft.getState();
+  const { text } = assemblePrompt(fields, enhancement);
+  const [preset] = await library.presets.listByIds(presetId ? [presetId] : []);
+  return text !== "" && text !== preset?.assembled;
 }
 
 export function loadPresetIntoBuilder(stores: Stores, preset: PromptPreset): void {

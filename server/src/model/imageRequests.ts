@@ -1,12 +1,12 @@
 import sharp from "sharp";
 import { z } from "zod";
 
+import { splitPrompt } from "../../../contract/promptClauses";
 import type { GenerateRequest } from "../../../contract/schemas";
 import { ApiError } from "../apiError";
 import type { ModelConfig } from "../config";
 import { DEFAULT_IMAGE_SIZES } from "./imageSizes";
 import { decodeBase64, type ModelImage } from "./modelClient";
-import { splitPrompt } from "./promptText";
 import { postToModel } from "./upstreamRequest";
 
 const MAX_RESPONSE_BYTES_PER_IMAGE = 12_000_000;

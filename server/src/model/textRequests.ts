@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import { MIN_PROMPT_LENGTH } from "../../../contract/limits";
+import { splitPrompt } from "../../../contract/promptClauses";
 import { ApiError } from "../apiError";
 import type { ModelConfig } from "../config";
-import { composeEnhancedPrompt, splitPrompt } from "./promptText";
+import { composeEnhancedPrompt } from "./promptText";
 import { postToModel } from "./upstreamRequest";
 
 const ENHANCE_INSTRUCTIONS = [

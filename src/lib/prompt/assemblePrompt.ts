@@ -1,4 +1,5 @@
 import { MAX_PROMPT_LENGTH } from "../../../contract/limits";
+import { splitPrompt } from "../../../contract/promptClauses";
 import { truncateText } from "../text";
 import {
   CONTROL_NAMES,
@@ -102,8 +103,8 @@ export function deriveEnhancement(fields: PromptFields, assembledText: string): 
 }
 
 /** Splits a finished prompt into a subject and, if they fit their field, its negative terms. */
-export function splitPrompt(text: string): Pick<PromptFields, "subject" | "negative"> {
-  const [, subject, negative] = normalizeText(text).match(/^(.+?),? avoid: ?(.+)$/i) ?? [];
+export function parsePromptFields(text: string): Pick<PromptFields, "subject" | "negative"> {
+  const { description: subject, negativeTerms: negative } = splitPrompt(text);
   if (subject && negative && negative.length <= MAX_NEGATIVE_LENGTH) return { subject, negative };
   return { subject: text.trim(), negative: "" };
 }
