@@ -10,19 +10,17 @@ import { getDraftInputPaths, getDraftJobIds } from "./stores";
 /** Opens the database and recovers from a killed process. A failed open deletes nothing. */
 export async function launchApp(app: AppRuntime): Promise<void> {
   const { services, library, stores } = app;
-  const { fileSystem } = services;
   await library.openDatabase();
 
-  for (const path of Object.values(CACHE_DIRECTORIES)) {
-    fileSystem.deleteEntry(fileSystem.getCacheUri(path));
-  }
-  services.imageCodec.deleteEncodedImages();
-  deleteUnownedInputFiles(fileSystem, getDraftInputPaths(stores));
-
+  // Runs before the first write, which a full disk would refuse. No cleanup failure blocks the
+  // launch, because the next launch repeats the cleanup.
+  await Promise.allSettled([deleteTemporaryFiles(app)]);
   const interruptedJobs = await failInterruptedJobs(library.connection);
-  await runPendingDeletions(library.connection, fileSystem);
   const draftJobIds = getDraftJobIds(stores);
-  await deleteAbandonedJobs(library.connection, draftJobIds);
+  await Promise.allSettled([
+    runPendingDeletions(library.connection, services),
+    deleteAbandonedJobs(library.connection, draftJobIds),
+  ]);
 
   const statuses = await loadJobStatuses(library.connection, draftJobIds);
   stores.jobs.setState(Object.fromEntries(statuses.map((status) => [status.id, status])));
@@ -34,4 +32,12 @@ export async function launchApp(app: AppRuntime): Promise<void> {
     stores.session.setState({ isOnline });
     onlineManager.setOnline(isOnline);
   });
+}
+
+async function deleteTemporaryFiles({ services: { fileSystem, imageCodec }, stores }: AppRuntime) {
+  for (const path of Object.values(CACHE_DIRECTORIES)) {
+    fileSystem.deleteEntry(fileSystem.getCacheUri(path));
+  }
+  imageCodec.deleteEncodedImages();
+  deleteUnownedInputFiles(fileSystem, getDraftInputPaths(stores));
 }

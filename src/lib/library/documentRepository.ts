@@ -1,8 +1,7 @@
-import type { FileSystem } from "../../services/fileSystem";
 import type { TargetMissReason } from "../pdf/options";
 import type { Connection } from "./connection";
 import { getJobDirectoryPath } from "./paths";
-import { deleteExportCopies, runPendingDeletions, scheduleDeletions } from "./pendingDeletions";
+import { deleteRecordFiles, type DeletionServices, scheduleDeletions } from "./pendingDeletions";
 import { createRecordQueries, IN_JSON_ARRAY } from "./recordQueries";
 import { normalizeSearchText } from "./search";
 
@@ -32,7 +31,8 @@ export interface LibraryDocument extends DocumentRow {
   thumbnailUri: string | null;
 }
 
-export function createDocumentRepository(connection: Connection, fileSystem: FileSystem) {
+export function createDocumentRepository(connection: Connection, services: DeletionServices) {
+  const { fileSystem } = services;
   return {
     ...createRecordQueries<DocumentRow, LibraryDocument>(connection, {
       table: "pdf_jobs",
@@ -68,8 +68,7 @@ export function createDocumentRepository(connection: Connection, fileSystem: Fil
         const directoryPaths = rows.map((row) => getJobDirectoryPath(row.kind, row.id));
         await scheduleDeletions(transaction, directoryPaths);
       });
-      await runPendingDeletions(connection, fileSystem);
-      deleteExportCopies(fileSystem, ids);
+      await deleteRecordFiles(connection, services, ids);
     },
   };
 }

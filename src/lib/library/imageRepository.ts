@@ -1,9 +1,8 @@
 import type { AspectRatio } from "../../../contract/aspectRatio";
 import type { ImagePayload } from "../../../contract/schemas";
-import type { FileSystem } from "../../services/fileSystem";
 import type { Connection, Transaction } from "./connection";
 import { getJobDirectoryPath } from "./paths";
-import { deleteExportCopies, runPendingDeletions, scheduleDeletions } from "./pendingDeletions";
+import { deleteRecordFiles, type DeletionServices, scheduleDeletions } from "./pendingDeletions";
 import { createRecordQueries, IN_JSON_ARRAY, writeRow } from "./recordQueries";
 import { normalizeSearchText } from "./search";
 
@@ -47,7 +46,8 @@ export function insertImage(transaction: Transaction, image: ImageRow): Promise<
   });
 }
 
-export function createImageRepository(connection: Connection, fileSystem: FileSystem) {
+export function createImageRepository(connection: Connection, services: DeletionServices) {
+  const { fileSystem } = services;
   const queries = createRecordQueries<ImageRow, GeneratedImage>(connection, {
     table: "generated_images",
     columns: `id, job_id AS jobId, prompt, aspect_ratio AS aspectRatio, file_path AS filePath,
@@ -102,8 +102,7 @@ export function createImageRepository(connection: Connection, fileSystem: FileSy
           ...emptyJobs.map((job) => getJobDirectoryPath("generate", job.id)),
         ]);
       });
-      await runPendingDeletions(connection, fileSystem);
-      deleteExportCopies(fileSystem, ids);
+      await deleteRecordFiles(connection, services, ids);
     },
   };
 }

@@ -4,19 +4,20 @@ import { createDocumentRepository } from "./documentRepository";
 import { createImageRepository } from "./imageRepository";
 import { migrateDatabase } from "./migrations";
 import { DOCUMENT_DIRECTORIES } from "./paths";
-import { runPendingDeletions, scheduleDeletions } from "./pendingDeletions";
+import { type DeletionServices, runPendingDeletions, scheduleDeletions } from "./pendingDeletions";
 import { createPresetRepository } from "./presetRepository";
 
 export type Library = ReturnType<typeof createLibrary>;
 
-export function createLibrary({ database, fileSystem }: Pick<Services, "database" | "fileSystem">) {
+export function createLibrary(services: DeletionServices & Pick<Services, "database">) {
+  const { database, fileSystem } = services;
   const connection = createConnection(database);
 
   return {
     connection,
-    images: createImageRepository(connection, fileSystem),
+    images: createImageRepository(connection, services),
     presets: createPresetRepository(connection),
-    documents: createDocumentRepository(connection, fileSystem),
+    documents: createDocumentRepository(connection, services),
 
     async openDatabase(): Promise<void> {
       await connection.executeScript(`
@@ -45,7 +46,7 @@ export function createLibrary({ database, fileSystem }: Pick<Services, "database
         `);
         await scheduleDeletions(transaction, paths);
       });
-      await runPendingDeletions(connection, fileSystem);
+      await runPendingDeletions(connection, services);
       // Removes deleted text from free pages and from the write-ahead log.
       await connection.executeScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
     },

@@ -34,6 +34,17 @@ describe("when the database fails to open", () => {
   });
 });
 
+test("the app opens when the cleanup at launch fails", async () => {
+  const services = createTestServices();
+  services.fileSystem.deleteEntry = () => {
+    throw new Error("deleteEntry failed");
+  };
+
+  await renderApp({ services });
+
+  expect(screen.getByRole("heading", { name: "Sparkfold" })).toBeVisible();
+});
+
 test("a screen that throws offers a way back", async () => {
   const services = createTestServices();
   await seedDocument(services, "Notes.pdf");
