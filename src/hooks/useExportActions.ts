@@ -6,7 +6,12 @@ import { formatCount } from "../lib/format";
 import type { LibraryDocument } from "../lib/library/documentRepository";
 import { exportDocument, exportImage } from "../lib/library/exportFiles";
 import type { GeneratedImage } from "../lib/library/imageRepository";
+import type { ExportFile } from "../services/device";
+import type { FileSystem } from "../services/fileSystem";
 import { useApp } from "./useApp";
+
+/** Each shared file is copied first, and Android limits the size of the intent that lists them. */
+const MAX_SHARED_FILE_COUNT = 100;
 
 /** Actions that hand Library files to the OS. Each reports its own result and never rejects. */
 export function useExportActions() {
@@ -26,12 +31,21 @@ export function useExportActions() {
     }
   }
 
+  function shareRecords<LibraryRecord>(
+    records: LibraryRecord[],
+    exportRecord: (fileSystem: FileSystem, record: LibraryRecord) => Promise<ExportFile>,
+  ): Promise<void> {
+    return runExport(async () => {
+      if (records.length > MAX_SHARED_FILE_COUNT) {
+        return showErrorToast(`You can share up to ${MAX_SHARED_FILE_COUNT} files at a time`);
+      }
+      const files = await Promise.all(records.map((record) => exportRecord(fileSystem, record)));
+      await fileExporter.shareFiles(files);
+    });
+  }
+
   return {
-    shareImages: (images: GeneratedImage[]) =>
-      runExport(async () => {
-        const files = await Promise.all(images.map((image) => exportImage(fileSystem, image)));
-        await fileExporter.shareFiles(files);
-      }),
+    shareImages: (images: GeneratedImage[]) => shareRecords(images, exportImage),
 
     saveImages: (images: GeneratedImage[]) =>
       runExport(async () => {
@@ -45,11 +59,7 @@ export function useExportActions() {
         showSuccessToast(`${formatCount(images.length, "image")} saved to your photos`);
       }),
 
-    shareDocuments: (documents: LibraryDocument[]) =>
-      runExport(async () => {
-        const copies = documents.map((document) => exportDocument(fileSystem, document));
-        await fileExporter.shareFiles(await Promise.all(copies));
-      }),
+    shareDocuments: (documents: LibraryDocument[]) => shareRecords(documents, exportDocument),
 
     /** Shows one save dialog for each document, and stops at the first that is cancelled. */
     saveDocuments: (documents: LibraryDocument[]) =>

@@ -4,7 +4,7 @@ import type { GenerateRequest } from "../../contract/schemas";
 import { replaceGeneratorDraft } from "../store/generatorDraft";
 import { useApp } from "./useApp";
 
-export type ToolRoute = "/generator" | "/prompt-builder" | "/images-to-pdf" | "/compressor";
+type ToolRoute = "/generator" | "/prompt-builder" | "/images-to-pdf" | "/compressor";
 
 interface RouteTree {
   routes: readonly { name: string; state?: RouteTree }[];

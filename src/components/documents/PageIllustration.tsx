@@ -18,7 +18,7 @@ interface PageIllustrationProps {
 }
 
 /** A drawn sheet of paper for cards and empty states. */
-export function PageIllustration({ width, figure }: PageIllustrationProps) {
+function PageIllustration({ width, figure }: PageIllustrationProps) {
   const size = { width, height: width / PAGE_ASPECT_RATIO };
   if (figure === "photo") {
     return (

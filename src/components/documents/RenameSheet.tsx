@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useApp } from "../../hooks/useApp";
@@ -9,7 +9,7 @@ import { pdfFileNameSchema, removePdfExtension } from "../../lib/library/fileNam
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { showSuccessToast } from "../feedback/toasts";
-import { TextField } from "../forms/TextField";
+import { FormTextField } from "../forms/FormTextField";
 
 const renameFormSchema = z.object({ fileName: pdfFileNameSchema });
 
@@ -33,7 +33,6 @@ function RenameForm({ document, onClose }: Omit<RenameSheetProps, "isOpen">) {
     resolver: zodResolver(renameFormSchema),
     defaultValues: { fileName: removePdfExtension(document.fileName) },
   });
-  const { field, fieldState } = useController({ control, name: "fileName" });
 
   const saveName = handleSubmit(async ({ fileName }) => {
     try {
@@ -47,15 +46,13 @@ function RenameForm({ document, onClose }: Omit<RenameSheetProps, "isOpen">) {
 
   return (
     <>
-      <TextField
+      <FormTextField
+        control={control}
+        name="fileName"
         label="File name"
         suffix=".pdf"
         selectTextOnFocus
-        returnKeyType="done"
-        value={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => saveName()}
-        errorMessage={fieldState.error?.message}
+        onSubmitEditing={saveName}
       />
       <Button label="Save name" onPress={saveName} />
     </>

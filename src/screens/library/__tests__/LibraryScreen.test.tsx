@@ -4,6 +4,7 @@ import { pressButton, pressControl } from "../../../../tests/support/interaction
 import { renderApp } from "../../../../tests/support/renderApp";
 import { seedDocument, seedImages, seedPreset } from "../../../../tests/support/seedLibrary";
 import { createTestServices, listStoredFiles } from "../../../../tests/support/testServices";
+import { replaceDraftWithPrompt } from "../../../store/promptDraft";
 
 async function renderSegment(segment, seedRecords) {
   const services = createTestServices();
@@ -75,6 +76,16 @@ describe("Images", () => {
     expect(listStoredFiles(services)).toEqual([]);
   });
 
+  test("Share refuses more than 100 images", async () => {
+    await renderImages(Array(101).fill("a red kite"));
+    await pressButton("Select");
+    await pressButton("Select all");
+
+    await pressButton("Share");
+
+    expect(await screen.findByText("You can share up to 100 files at a time")).toBeOnTheScreen();
+  });
+
   test("Save saves every selected image", async () => {
     const { services } = await renderImages();
     await pressButton("Select");
@@ -102,6 +113,15 @@ describe("Prompts", () => {
     await pressButton("Window cat");
 
     expect(await screen.findByDisplayValue("a cat")).toBeVisible();
+  });
+
+  test("opening a preset asks before it replaces an unsaved prompt", async () => {
+    const { app } = await renderSegment("presets", seedPreset);
+    replaceDraftWithPrompt(app.stores, "an unsaved idea");
+
+    await pressButton("Window cat");
+
+    expect(await screen.findByText("Discard your unsaved prompt?")).toBeVisible();
   });
 
   test("a preset can be deleted", async () => {
