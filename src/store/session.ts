@@ -6,6 +6,7 @@ import type { JobKind } from "../lib/jobs/jobStates";
 interface Session {
   isOnline: boolean;
   isExportDialogOpen: boolean;
+  openSheetCount: number;
   /** Kinds of the jobs that this launch found interrupted, until the user retries or dismisses. */
   interruptedKinds: JobKind[];
 }
@@ -14,6 +15,7 @@ export function createSessionStore() {
   return createStore<Session>(() => ({
     isOnline: true,
     isExportDialogOpen: false,
+    openSheetCount: 0,
     interruptedKinds: [],
   }));
 }

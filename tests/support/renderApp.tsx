@@ -8,7 +8,7 @@ import { createTestServices } from "./testServices";
 let currentApp = null;
 
 /** Unmounts the app and ends its jobs and queries. */
-export async function closeApp() {
+async function closeApp() {
   cleanup();
   await currentApp?.jobRunner.cancelAllJobs();
   currentApp?.queryClient.clear();

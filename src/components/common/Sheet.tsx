@@ -12,6 +12,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useApp } from "../../hooks/useApp";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { colors, durationsMs, radii, spacing } from "../../styles/theme";
 import { AppText } from "./AppText";
@@ -49,6 +50,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   if (isVisible && !isMounted) setIsMounted(true);
 
   useBackHandler(isVisible, props.onClose);
+  useOpenSheetRegistration(isVisible);
   useEffect(() => {
     if (!isMounted) return;
     Keyboard.dismiss();
@@ -63,6 +65,18 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
       <SheetOverlay key={overlayKey} isOpen={isVisible} {...props} />
     </Portal>
   );
+}
+
+function useOpenSheetRegistration(isOpen: boolean): void {
+  const { session } = useApp().stores;
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const changeCount = (delta: number) =>
+      session.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + delta }));
+    changeCount(1);
+    return () => changeCount(-1);
+  }, [isOpen, session]);
 }
 
 function SheetOverlay({ isOpen, onClose, title, footer, hasList, children }: SheetProps) {
@@ -81,6 +95,7 @@ function SheetOverlay({ isOpen, onClose, title, footer, hasList, children }: She
   return (
     <View
       aria-modal={isOpen}
+      onAccessibilityEscape={onClose}
       aria-hidden={!isOpen}
       style={isOpen ? styles.overlay : styles.closingOverlay}
     >

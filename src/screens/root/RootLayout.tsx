@@ -1,11 +1,13 @@
 import { PortalProvider } from "@gorhom/portal";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
 
 import { ToastHost } from "../../components/feedback/ToastHost";
+import { useApp } from "../../hooks/useApp";
 import { colors } from "../../styles/theme";
 import { useJobAnnouncements } from "./useJobAnnouncements";
 import { useNotificationRouting } from "./useNotificationRouting";
@@ -25,6 +27,16 @@ function AppListeners() {
   return null;
 }
 
+/** Hidden from screen readers behind a sheet, because Android ignores `aria-modal`. */
+function ScreenStack() {
+  const hasOpenSheet = useStore(useApp().stores.session, (session) => session.openSheetCount > 0);
+  return (
+    <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.root}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </View>
+  );
+}
+
 export function RootLayout() {
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -32,7 +44,7 @@ export function RootLayout() {
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
           <PortalProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <ScreenStack />
           </PortalProvider>
           <ToastHost />
           <AppListeners />
