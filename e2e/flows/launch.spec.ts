@@ -1,6 +1,6 @@
 import { expect, test } from "../support/fixtures";
 
-const PDF_ENGINE_PATTERN = /pdf-lib\/|pako\/|lib\/pdf\/(compress|document|images)\//;
+const PDF_ENGINE_PATTERN = /pdf-lib\/|pako|lib\/pdf\/(compress|document|images)\//;
 
 /** Returns the paths in Metro's module table, split by whether the module has been evaluated. */
 function listModulePaths(page, isEvaluated) {

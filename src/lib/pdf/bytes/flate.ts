@@ -1,4 +1,4 @@
-import { Deflate, Inflate } from "pako";
+import { Deflate, Inflate } from "pako-v3";
 
 import { type Chunks, splitChunks } from "./byteSource";
 
