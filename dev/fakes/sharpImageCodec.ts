@@ -3,7 +3,6 @@ import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { MessageChannel } from "node:worker_threads";
 import sharp, { type Sharp } from "sharp";
 
 import type { FileSystem } from "../../src/services/fileSystem";
@@ -34,20 +33,25 @@ async function withScratchFile<Result>(
 function renderPixels(pipeline: Sharp) {
   return withScratchFile("v", async (filePath) => {
     const { width, height, channels } = await pipeline.toFile(filePath);
-    const contents = await fs.readFile(filePath);
-    const pixels = contents.subarray(
-      VIPS_HEADER_BYTES,
-      VIPS_HEADER_BYTES + width * height * channels,
-    );
+    const pixels = await readPixels(filePath, width * height * channels);
     return { pixels, raw: { width, height, channels } };
   });
 }
 
-/** Frees memory at once: a transfer to a closed port discards the buffer. */
-function freeBuffer(buffer: ArrayBuffer): void {
-  const { port1 } = new MessageChannel();
-  port1.close();
-  port1.postMessage(null, [buffer]);
+/** The buffer is resizable, so that resizing it to 0 returns its pages to the OS at once. */
+async function readPixels(filePath: string, byteCount: number) {
+  const pixels = new Uint8Array(
+    new ArrayBuffer(byteCount, { maxByteLength: byteCount }),
+    0,
+    byteCount,
+  );
+  const file = await fs.open(filePath);
+  try {
+    await file.read(pixels, 0, byteCount, VIPS_HEADER_BYTES);
+    return pixels;
+  } finally {
+    await file.close();
+  }
 }
 
 /** JPEGs get the standard Huffman tables, the less compact choice that a phone may make. */
@@ -82,7 +86,7 @@ export function createSharpImageCodec(fileSystem: FileSystem): ImageCodec {
         return { uri, width, height };
       },
       release() {
-        if (!isReleased) freeBuffer(pixels.buffer);
+        pixels.buffer.resize(0);
         isReleased = true;
       },
     };
