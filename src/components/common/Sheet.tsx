@@ -7,7 +7,6 @@ import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, useEffect, useId, useRef, useState } from "react";
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +16,7 @@ import { useBackHandler } from "../../hooks/useBackHandler";
 import { colors, durationsMs, radii, spacing } from "../../styles/theme";
 import { AppText } from "./AppText";
 import { RoundButton } from "./RoundButton";
+import { SheetScrollView } from "./SheetScrollView";
 
 /** True inside a sheet, where a text field must use the sheet's own input component. */
 export const IsInSheetContext = createContext(false);
@@ -130,13 +130,7 @@ function SheetOverlay({ isOpen, onClose, title, footer, hasList, children }: She
               {hasList ? (
                 <View style={styles.fill}>{children}</View>
               ) : (
-                <ScrollView
-                  bounces={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
+                <SheetScrollView>{children}</SheetScrollView>
               )}
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>
@@ -166,6 +160,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.medium,
   },
   fill: { flex: 1 },
-  content: { gap: spacing.large, paddingHorizontal: spacing.screen },
   footer: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingTop: spacing.screen },
 });

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/common/AppText";
 import { Icon } from "../../components/common/Icon";
@@ -9,7 +9,11 @@ import { ImageScrim } from "../../components/images/ImageScrim";
 import { artwork } from "../../styles/artwork";
 import { applyOpacity, colors, radii, spacing } from "../../styles/theme";
 
+const MIN_WIDTH_FOR_LONG_TEXT = 340;
+
 export function GeneratorCard() {
+  const { width, fontScale } = useWindowDimensions();
+
   return (
     <Touchable
       label="Image Generator"
@@ -17,11 +21,13 @@ export function GeneratorCard() {
       style={styles.card}
     >
       <AppImage source={artwork.balloons} style={StyleSheet.absoluteFill} />
-      <ImageScrim endOpacity={0.8} />
+      <ImageScrim />
       <AppText variant="heading">Image Generator</AppText>
       <View style={styles.prompt}>
         <AppText color="textBody" numberOfLines={1} style={styles.placeholder}>
-          Describe what you want to see
+          {width / fontScale < MIN_WIDTH_FOR_LONG_TEXT
+            ? "Describe your idea"
+            : "Describe what you want to see"}
         </AppText>
         <View style={styles.action}>
           <Icon name="sparkles" color="onPrimary" />
@@ -36,7 +42,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: "flex-end",
     gap: spacing.medium,
-    minHeight: 210,
+    minHeight: 230,
     maxHeight: 380,
     padding: spacing.screen,
     borderRadius: radii.hero,
