@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+
 import { useExportActions } from "../../hooks/useExportActions";
 import { useIsFileMissing } from "../../hooks/useIsFileMissing";
 import { useCompressDocuments } from "../../hooks/usePdfTools";
@@ -25,11 +27,17 @@ export function DocumentMenu({ document, sheet, onChange }: DocumentMenuProps) {
   const isFileMissing = useIsFileMissing(document.outputUri);
   const closeSheet = () => onChange({ document, sheet: null });
 
+  const compareAction: Action = {
+    label: "Compare",
+    icon: "git-compare-outline",
+    onPress: () => router.navigate(`/compare/${document.id}`),
+  };
   const fileActions: Action[] = [
     { label: "Open", icon: "open-outline", onPress: () => openDocument(document) },
     { label: "Share", icon: "share-outline", onPress: () => shareDocuments([document]) },
     { label: "Save to files", icon: "folder-outline", onPress: () => saveDocuments([document]) },
     { label: "Compress", icon: "contract", onPress: () => compressDocuments([document]) },
+    ...(document.afterImagePath ? [compareAction] : []),
     { label: "Rename", icon: "pencil", onPress: () => onChange({ document, sheet: "rename" }) },
   ];
   const deleteAction: Action = {

@@ -180,6 +180,15 @@ describe("Documents", () => {
     expect(decodeURIComponent(file.uri)).toMatch(/\/物理 notes\.pdf$/);
   });
 
+  test("a compressed document can be compared with its original", async () => {
+    await renderDocument();
+    await pressButton("More actions for Notes.pdf");
+
+    await pressButton("Compare");
+
+    expect(await screen.findByLabelText("Original picture")).toBeOnTheScreen();
+  });
+
   test("an unusable name is refused with its reason", async () => {
     await renderDocument();
 
