@@ -1,4 +1,4 @@
-import { Deflate, Inflate } from "pako-v3";
+import { Deflate, Inflate } from "pako";
 
 import { type Chunks, splitChunks } from "./byteSource";
 
